@@ -1,0 +1,69 @@
+import { expect } from 'vitest';
+import { openFeed } from '../../test/feed';
+import { test } from '../../test/fixtures';
+import { requireSuccess } from '../../test/http';
+
+const pullPage = (member, cursor = '') => requireSuccess(member.get(`/changes?cursor=${cursor}`));
+const listTaskChanges = (page) => page.items.filter(({ kind }) => kind === 'task');
+
+test('a snapshot holds only the member’s own tasks', async ({ shop, ana }) => {
+  const task = await shop.createTask(ana);
+  await shop.createTask(shop.manager);
+  expect(listTaskChanges(await pullPage(ana))).toEqual([{ kind: 'task', id: task.id, record: task }]);
+});
+
+test('a task travels with its pinned template version', async ({ shop, ana }) => {
+  const template = await shop.createTemplate();
+  const { nextCursor } = await pullPage(ana);
+  await shop.createTask(ana, { templateId: template.id });
+
+  const { items } = await pullPage(ana, nextCursor);
+  expect(items[0]).toMatchObject({ kind: 'templateVersion', record: { version: 1, fields: template.fields } });
+});
+
+test('a reassigned task is a removal for its former assignee', async ({ shop, ana }) => {
+  const task = await shop.createTask(ana);
+  const { nextCursor } = await pullPage(ana);
+  await shop.manager.patch(`/tasks/${task.id}`, { assigneeId: shop.manager.id });
+  expect(listTaskChanges(await pullPage(ana, nextCursor))).toEqual([{ kind: 'task', id: task.id, record: null }]);
+});
+
+test('a role change gives a fresh snapshot', async ({ shop, ana }) => {
+  const { nextCursor } = await pullPage(ana);
+  await shop.manager.patch(`/members/${ana.id}`, { roles: ['creator'] });
+  expect((await pullPage(ana, nextCursor)).fromCursor).toBeNull();
+});
+
+test('a reader that polls during concurrent writes misses none', async ({ shop, ana }) => {
+  let cursor = (await pullPage(ana)).nextCursor;
+  const seenIds = new Set();
+  const pullOnce = async () => {
+    const page = await pullPage(ana, cursor);
+    for (const { id } of listTaskChanges(page)) seenIds.add(id);
+    cursor = page.nextCursor;
+  };
+
+  let isWriting = true;
+  const writes = Promise.all(Array.from({ length: 60 }, () => shop.createTask(ana))).finally(() => (isWriting = false));
+  while (isWriting) await pullOnce();
+  await pullOnce();
+
+  expect(seenIds).toEqual(new Set((await writes).map(({ id }) => id)));
+});
+
+test('the feed pushes a new task', async ({ server, shop, ana }) => {
+  const feed = await openFeed(server.url, ana);
+  const task = await shop.createTask(ana);
+  expect((await feed.waitForChange(task.id)).record).toEqual(task);
+});
+
+test('the feed refuses an invalid token', async ({ server, ana }) => {
+  const feed = await openFeed(server.url, { ...ana, token: 'invalid' });
+  expect(await feed.closeCode).toBe(4401);
+});
+
+test('deactivation closes an open feed', async ({ server, shop, ana }) => {
+  const feed = await openFeed(server.url, ana);
+  await shop.manager.patch(`/members/${ana.id}`, { active: false });
+  expect(await feed.closeCode).toBe(4403);
+});

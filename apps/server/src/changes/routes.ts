@@ -1,0 +1,34 @@
+import { parseInput } from '@trm/domain/errors';
+import { changePageSchema, changesQuerySchema } from '@trm/domain/sync/changes';
+import { getReadContext, orgParamsSchema, type App } from '../http/routing';
+import { FeedConnection } from './feed-connection';
+import { readChanges } from './queries';
+
+export function registerChangeRoutes(app: App): void {
+  app.get(
+    '/orgs/:orgId/changes',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Pull the caller’s changes since a cursor, or a snapshot',
+        params: orgParamsSchema,
+        querystring: changesQuerySchema,
+        response: { 200: changePageSchema },
+      },
+    },
+    (request) => readChanges(getReadContext(request), request.query.cursor),
+  );
+
+  app.get(
+    '/orgs/:orgId/feed',
+    {
+      websocket: true,
+      // The token arrives in the first frame: browsers cannot set headers here, and URLs get logged.
+      config: { access: 'public' },
+      schema: { summary: 'WebSocket that pushes the same pages', params: orgParamsSchema },
+    },
+    (socket, request) => {
+      new FeedConnection(app.services, socket, parseInput(orgParamsSchema, request.params).orgId).start();
+    },
+  );
+}

@@ -1,0 +1,22 @@
+import { sql, type Migration } from 'kysely';
+import people from './0001-people';
+import writePath from './0002-write-path';
+import tasks from './0003-tasks';
+
+const STATEMENTS_BY_NAME: Record<string, string> = {
+  '0001-people': people,
+  '0002-write-path': writePath,
+  '0003-tasks': tasks,
+};
+
+/** Forward-only: a released migration is never edited, and a rollback is a restore from backup. */
+export const MIGRATIONS: Record<string, Migration> = Object.fromEntries(
+  Object.entries(STATEMENTS_BY_NAME).map(([name, statements]): [string, Migration] => [
+    name,
+    {
+      up: async (db) => {
+        await sql.raw(statements).execute(db);
+      },
+    },
+  ]),
+);

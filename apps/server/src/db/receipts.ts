@@ -1,0 +1,44 @@
+import { ProblemError } from '@trm/domain/errors';
+import type { Database } from './database';
+
+export interface ReceiptKey {
+  memberId: string;
+  key: string;
+  /** A hash of the request, to detect a key reused for a different one. */
+  fingerprint: Buffer;
+}
+
+export interface StoredReceipt {
+  outcome: unknown;
+  version: number;
+}
+
+/**
+ * Inserts the receipt, or returns the stored one if this request has already committed.
+ * A concurrent duplicate blocks on the primary key until the first commits or rolls back.
+ */
+export async function claimReceipt(
+  transaction: Database,
+  orgId: string,
+  receiptKey: ReceiptKey,
+  now: string,
+): Promise<StoredReceipt | undefined> {
+  const { numInsertedOrUpdatedRows } = await transaction
+    .insertInto('receipts')
+    .values({ ...receiptKey, orgId, createdAt: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  if (numInsertedOrUpdatedRows === 1n) return undefined;
+
+  const { fingerprint, ...receipt } = await transaction
+    .selectFrom('receipts')
+    .select(['outcome', 'version', 'fingerprint'])
+    .where('orgId', '=', orgId)
+    .where('memberId', '=', receiptKey.memberId)
+    .where('key', '=', receiptKey.key)
+    .executeTakeFirstOrThrow();
+  if (!fingerprint.equals(receiptKey.fingerprint)) {
+    throw new ProblemError(422, 'idempotency-key-reused', 'This Idempotency-Key was used for a different request.');
+  }
+  return receipt;
+}

@@ -1,0 +1,66 @@
+import type { FastifyInstance } from 'fastify';
+import { ChangeBus } from './changes/change-bus';
+import { connectPool, createDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { JOBS, ROUTES } from './features';
+import { configureApp, createApp, type LogStream } from './http/app';
+import { startJobRunner } from './jobs/runner';
+import { StartupError, type Stoppable } from './process';
+import type { ExternalServices, Services } from './services';
+import type { Settings } from './settings';
+
+export interface ServerOptions extends ExternalServices {
+  /** The exported web app. Without it only the API is served. */
+  webAppDirectory?: string;
+  /** Defaults to standard output. */
+  logStream?: LogStream;
+}
+
+export interface RunningServer extends Stoppable {
+  url: string;
+  services: Services;
+}
+
+async function listenOnPort(app: FastifyInstance, { HOST, PORT }: Settings): Promise<string> {
+  await app.ready();
+  try {
+    return await app.listen({ host: HOST, port: PORT });
+  } catch (cause) {
+    throw new StartupError(`Cannot listen on ${HOST}:${PORT}; set PORT to a free port, or HOST to a local address.`, {
+      cause,
+    });
+  }
+}
+
+/** Migrates the database, then starts the API, the change feed and the job runner. */
+export async function startServer({
+  webAppDirectory,
+  logStream,
+  ...externalServices
+}: ServerOptions): Promise<RunningServer> {
+  const { settings } = externalServices;
+  const app = createApp(settings, logStream);
+  const logger = app.log;
+
+  const pool = await connectPool(settings.DATABASE_URL, logger);
+  const db = createDatabase(pool);
+  await migrateDatabase(pool, logger);
+
+  const changeBus = new ChangeBus(pool, logger);
+  await changeBus.start();
+  const services: Services = { ...externalServices, db, changeBus, logger };
+
+  await configureApp(app, { services, routes: ROUTES, webAppDirectory });
+  const url = await listenOnPort(app, settings);
+  const jobRunner = await startJobRunner(services, JOBS);
+
+  return {
+    url,
+    services,
+    stop: async () => {
+      await Promise.all([app.close(), jobRunner.stop()]);
+      await changeBus.stop();
+      await pool.end();
+    },
+  };
+}

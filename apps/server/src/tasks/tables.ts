@@ -1,0 +1,7 @@
+import type { TaskSummary } from '@trm/domain/tasks/schemas';
+
+declare module '../db/tables' {
+  interface Tables {
+    tasks: TaskSummary;
+  }
+}
