@@ -1,6 +1,7 @@
 import { registerChangeRoutes } from './changes/routes';
 import { registerFileRoutes } from './files/routes';
 import { registerTemplateRoutes } from './forms/routes';
+import { registerGroupRoutes } from './groups/routes';
 import { registerHistoryRoutes } from './history/routes';
 import type { RegisterRoutes } from './http/routing';
 import type { Job } from './jobs/job';
@@ -18,6 +19,7 @@ export const ROUTES: RegisterRoutes[] = [
   registerInviteRoutes,
   registerTemplateRoutes,
   registerTaskRoutes,
+  registerGroupRoutes,
   registerHistoryRoutes,
   registerFileRoutes,
   registerChangeRoutes,

@@ -22,7 +22,7 @@ export function isOverdueTask(now: string): Expression<SqlBool> {
 }
 
 export function matchesTaskFilter(filter: TaskFilter, now: string): Expression<SqlBool> {
-  const { status, overdue, dueFrom, dueTo, search } = filter;
+  const { status, overdue, dueFrom, dueTo, updatedBefore, search } = filter;
   const conditions: Expression<SqlBool>[] = [];
   for (const column of EQUALITY_FILTERS) {
     const value = filter[column];
@@ -32,6 +32,7 @@ export function matchesTaskFilter(filter: TaskFilter, now: string): Expression<S
   if (overdue !== undefined) conditions.push(overdue ? isOverdueTask(now) : eb.not(isOverdueTask(now)));
   if (dueFrom) conditions.push(eb('tasks.dueAt', '>=', dueFrom));
   if (dueTo) conditions.push(eb('tasks.dueAt', '<=', dueTo));
+  if (updatedBefore) conditions.push(eb('tasks.updatedAt', '<', updatedBefore));
   if (search) conditions.push(eb.or([containsText('tasks.title', search), containsText('tasks.description', search)]));
   return eb.and(conditions);
 }

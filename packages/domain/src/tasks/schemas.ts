@@ -123,6 +123,7 @@ export const taskFilterSchema = z
     siteId: idSchema,
     dueFrom: instantSchema.describe('Inclusive'),
     dueTo: instantSchema.describe('Inclusive'),
+    updatedBefore: instantSchema,
     search: createTextSchema(MAX_TITLE_LENGTH).describe('Text in the title or description, in any case'),
   })
   .partial();

@@ -1,0 +1,58 @@
+import type { FormField, FormResponse } from '@trm/domain/forms/schemas';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { Banner } from '../../ui/Banner';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { PhotoThumbnail } from '../photos/PhotoThumbnail';
+import { describeExpectation, formatAnswer } from './answer-text';
+
+type ShownResponse = Pick<FormResponse, 'values' | 'notes' | 'flaggedFieldIds'>;
+
+function AnswerView({ field, response }: { field: FormField; response: ShownResponse }): ReactNode {
+  const answer = response.values[field.id];
+  const text = formatAnswer(field, answer);
+  return (
+    <Column gap="xs" role="group" aria-label={field.label}>
+      <Text variant="bodyMedium" tone="faint">
+        {field.label}
+      </Text>
+      {field.type === 'photo' && Array.isArray(answer) ? (
+        <Row wrap>
+          {answer.map((path, index) => (
+            <PhotoThumbnail key={path} path={path} label={`${field.label}, photo ${index + 1}`} />
+          ))}
+        </Row>
+      ) : (
+        <Text selectable variant={text ? 'titleMedium' : 'bodyLarge'} tone={text ? undefined : 'faint'}>
+          {text || 'Not answered'}
+        </Text>
+      )}
+      {response.flaggedFieldIds.includes(field.id) && (
+        <Banner
+          tone="warning"
+          icon={Flag}
+          title={`Expected ${describeExpectation(field)}`}
+          message={response.notes[field.id] ?? 'No note was added.'}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** A submitted form, read-only. */
+export function ResponseView({
+  fields,
+  response,
+}: {
+  fields: readonly FormField[];
+  response: ShownResponse;
+}): ReactNode {
+  return (
+    <Column>
+      {fields.map((field) => (
+        <AnswerView key={field.id} field={field} response={response} />
+      ))}
+    </Column>
+  );
+}

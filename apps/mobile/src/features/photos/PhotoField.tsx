@@ -1,0 +1,93 @@
+import { useMutation } from '@tanstack/react-query';
+import { formatFilePath } from '@trm/domain/files/paths';
+import { MAX_PHOTOS_PER_FIELD } from '@trm/domain/forms/schemas';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { Linking, Platform } from 'react-native';
+import { v4 as createRandomId } from 'uuid';
+import { useServices } from '../../services';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { FieldFrame, type FieldFrameProps } from '../../ui/FieldFrame';
+import { Column, layoutStyles, Row } from '../../ui/layout';
+import { useActor } from '../sync/records';
+import { AttachedPhoto } from './AttachedPhoto';
+import { PhotoAccessDeniedError, pickPhotos, shrinkPhoto, type PhotoSource } from './capture';
+
+const SOURCES = [
+  { source: 'camera', label: 'Take photo', icon: Camera },
+  { source: 'library', label: 'Choose photo', icon: Images },
+] as const;
+
+// A page cannot open the browser's settings.
+const OPEN_SETTINGS_ACTION =
+  Platform.OS === 'web' ? undefined : { label: 'Open Settings', onPress: () => void Linking.openSettings() };
+
+function CaptureError({ error }: { error: Error }): ReactNode {
+  if (error instanceof PhotoAccessDeniedError)
+    return <Banner tone="warning" message={error.message} action={OPEN_SETTINGS_ACTION} />;
+  return (
+    <Banner
+      tone="danger"
+      message="That photo could not be added. Check that it is an image and that this device has free space."
+    />
+  );
+}
+
+interface PhotoFieldProps extends FieldFrameProps {
+  paths: string[];
+  /** Takes an updater, because photos arrive asynchronously while the field may change. */
+  onChange: (update: (paths: string[]) => string[]) => void;
+}
+
+export function PhotoField({ paths, onChange, ...frameProps }: PhotoFieldProps): ReactNode {
+  const { photoStore } = useServices();
+  const { orgId } = useActor();
+  const remainingCount = MAX_PHOTOS_PER_FIELD - paths.length;
+  const capture = useMutation({
+    mutationFn: async (source: PhotoSource) => {
+      for (const photo of await pickPhotos(source, remainingCount)) {
+        const fileId = createRandomId();
+        // Stored before the draft cites it, so that a draft never refers to a missing photo.
+        await photoStore.savePhoto(fileId, await shrinkPhoto(photo));
+        onChange((currentPaths) => [...currentPaths, formatFilePath({ orgId, fileId })]);
+      }
+    },
+  });
+
+  return (
+    <FieldFrame
+      {...frameProps}
+      hint={remainingCount > 0 ? undefined : `A field takes up to ${MAX_PHOTOS_PER_FIELD} photos`}
+    >
+      <Column gap="sm" role="group" aria-label={frameProps.label}>
+        {paths.length > 0 && (
+          <Row wrap style={layoutStyles.alignTop}>
+            {paths.map((path, index) => (
+              <AttachedPhoto
+                key={path}
+                path={path}
+                label={`${frameProps.label}, photo ${index + 1}`}
+                onRemove={() => onChange((currentPaths) => currentPaths.filter((otherPath) => otherPath !== path))}
+              />
+            ))}
+          </Row>
+        )}
+        <Row wrap>
+          {SOURCES.map(({ source, label, icon }) => (
+            <Button
+              key={source}
+              label={label}
+              icon={icon}
+              disabled={remainingCount <= 0}
+              loading={capture.isPending && capture.variables === source}
+              onPress={() => capture.mutate(source)}
+            />
+          ))}
+        </Row>
+        {capture.error && <CaptureError error={capture.error} />}
+      </Column>
+    </FieldFrame>
+  );
+}

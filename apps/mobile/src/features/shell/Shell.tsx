@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useBreakpoint } from '../../ui/breakpoints';
+import { layoutStyles } from '../../ui/layout';
+import { useAppTheme } from '../../ui/theme';
+import { SyncStatusBar } from '../sync/SyncStatusBar';
+import { NavigationBar } from './NavigationBar';
+
+export function Shell(): ReactNode {
+  const { colors } = useAppTheme();
+  const hasRail = useBreakpoint('rail');
+  return (
+    <View style={hasRail ? styles.withRail : styles.withBottomBar}>
+      <NavigationBar isRail={hasRail} />
+      <SafeAreaView role="main" edges={['top', 'right', hasRail ? 'bottom' : 'left']} style={layoutStyles.fill}>
+        <SyncStatusBar />
+        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  withRail: { flex: 1, flexDirection: 'row' },
+  withBottomBar: { flex: 1, flexDirection: 'column-reverse' },
+});

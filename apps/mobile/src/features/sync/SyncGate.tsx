@@ -1,0 +1,78 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useQueryClient } from '@tanstack/react-query';
+import { throttle } from 'es-toolkit';
+import { atom, useAtomValue, useSetAtom, useStore } from 'jotai';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { Button } from '../../ui/Button';
+import { LoadingState } from '../../ui/states';
+import { expireSessionAtom, loseMembershipAtom, signOutAtom } from '../sign-in/session';
+import { WelcomeLayout } from '../sign-in/WelcomeLayout';
+import { connectionAtom, syncStateAtom, useSyncClient } from './client';
+import { isCacheUsableAtom } from './records';
+import { SERVER_DATA_KEY } from './server-data';
+
+const MIN_REFETCH_INTERVAL_MS = 2000;
+
+// NetInfo would otherwise poll a third-party host. Our own requests show whether the server is reachable.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+const versionAtom = atom((get) => get(syncStateAtom).version);
+
+function useRunSyncClient(): void {
+  const client = useSyncClient();
+  useEffect(() => {
+    client.start();
+    const unsubscribeFromNetwork = NetInfo.addEventListener(() => void client.syncNow());
+    const appStateSubscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void client.syncNow();
+    });
+    return () => {
+      unsubscribeFromNetwork();
+      appStateSubscription.remove();
+      client.stop();
+    };
+  }, [client]);
+}
+
+/** Refetches server data when the cache advances, and forgets it when the member leaves. */
+function useRefreshServerData(): void {
+  const store = useStore();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const filter = { queryKey: [SERVER_DATA_KEY] };
+    const refetchQueries = throttle(() => void queryClient.invalidateQueries(filter), MIN_REFETCH_INTERVAL_MS);
+    const unsubscribe = store.sub(versionAtom, refetchQueries);
+    return () => {
+      unsubscribe();
+      refetchQueries.cancel();
+      queryClient.removeQueries(filter);
+    };
+  }, [store, queryClient]);
+}
+
+/** Runs the sync client, and renders `children` once the cache knows the member and the organisation. */
+export function SyncGate({ children }: PropsWithChildren): ReactNode {
+  const client = useSyncClient();
+  const connection = useAtomValue(connectionAtom);
+  const isCacheUsable = useAtomValue(isCacheUsableAtom);
+  const expireSession = useSetAtom(expireSessionAtom);
+  const loseMembership = useSetAtom(loseMembershipAtom);
+  const signOut = useSetAtom(signOutAtom);
+  useRunSyncClient();
+  useRefreshServerData();
+
+  useEffect(() => {
+    if (connection === 'unauthenticated') expireSession();
+    if (connection === 'not-a-member') loseMembership();
+  }, [connection, expireSession, loseMembership]);
+
+  if (isCacheUsable) return children;
+  if (connection !== 'offline') return <LoadingState />;
+  return (
+    <WelcomeLayout title="You’re offline" message="Connect once to load your tasks. After that they work offline.">
+      <Button variant="primary" label="Retry" onPress={() => void client.syncNow()} />
+      <Button variant="text" label="Sign out" onPress={signOut} />
+    </WelcomeLayout>
+  );
+}

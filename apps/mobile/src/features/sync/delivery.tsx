@@ -1,0 +1,41 @@
+import type { QueueEntry } from '@trm/sync/queue';
+import { isEqual } from 'es-toolkit';
+import { useAtomValue } from 'jotai';
+import { selectAtom } from 'jotai/utils';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useMemo, type ReactNode } from 'react';
+import { Banner } from '../../ui/Banner';
+import { Tag } from '../../ui/Tag';
+import { queueAtom, useSyncClient } from './client';
+
+/** The oldest command on `recordId` that the server has not confirmed. */
+function useUnconfirmedEntry(recordId: string): QueueEntry | undefined {
+  return useAtomValue(
+    useMemo(
+      () =>
+        selectAtom(
+          queueAtom,
+          (queue) => queue.find(({ command, delivery }) => command.recordId === recordId && delivery.state !== 'sent'),
+          isEqual,
+        ),
+      [recordId],
+    ),
+  );
+}
+
+export function DeliveryTag({ recordId }: { recordId: string }): ReactNode {
+  const entry = useUnconfirmedEntry(recordId);
+  if (!entry) return null;
+  if (entry.delivery.state === 'parked') return <Tag label="Not sent" icon={CloudAlert} tone="danger" />;
+  return <Tag label="Waiting to send" icon={CloudUpload} tone="neutral" />;
+}
+
+/** Says why the server refused a command on `recordId`, if it did. */
+export function RefusalBanner({ recordId }: { recordId: string }): ReactNode {
+  const client = useSyncClient();
+  const entry = useUnconfirmedEntry(recordId);
+  if (entry?.delivery.state !== 'parked') return null;
+  const action = { label: 'Retry', onPress: () => client.retryEntry(entry.id) };
+  return <Banner tone="danger" title="Not sent" message={entry.delivery.reason} action={action} />;
+}

@@ -1,0 +1,111 @@
+import { useInfiniteQuery, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { ProblemError } from '@trm/domain/errors';
+import { createPageSchema } from '@trm/domain/pagination';
+import { recordSchemas, type RecordKind, type RecordsByKind, type SyncedRecord } from '@trm/domain/sync/records';
+import type { ApiRequest, QueryParameters } from '@trm/sync/api-client';
+import { atom, useAtomValue } from 'jotai';
+import { useCallback, useLayoutEffect, useMemo } from 'react';
+import type { z } from 'zod';
+import { syncStateAtom, useSyncClient } from './client';
+import { useRecord } from './records';
+
+/** The first element of every query key here. `SyncGate` invalidates these when the feed brings a change. */
+export const SERVER_DATA_KEY = 'server-data';
+
+interface ServerQuery<Body> {
+  /** Relative to `/orgs/{orgId}`. */
+  path: string;
+  query?: QueryParameters;
+  schema: z.ZodType<Body>;
+  enabled?: boolean;
+}
+
+/** Reads something that is not in the device's cache. */
+export function useServerQuery<Body>({ path, query, schema, enabled }: ServerQuery<Body>): UseQueryResult<Body> {
+  const { api } = useSyncClient();
+  return useQuery({
+    queryKey: [SERVER_DATA_KEY, api.buildUrl(path, query)],
+    queryFn: () => api.request({ path, query, schema }),
+    enabled,
+  });
+}
+
+export interface ServerList<Item> {
+  items: Item[];
+  /** True during the first load and while a further page loads. */
+  isLoading: boolean;
+  hasMore: boolean;
+  error: Error | null;
+  loadMore: () => void;
+  retry: () => void;
+}
+
+/** Pages through a list on the server. `schema` describes one item. */
+export function useServerList<Item>({ path, query, schema, enabled = true }: ServerQuery<Item>): ServerList<Item> {
+  const { api } = useSyncClient();
+  const { data, error, isLoading, isFetching, isFetchingNextPage, hasNextPage, fetchNextPage, refetch } =
+    useInfiniteQuery({
+      queryKey: [SERVER_DATA_KEY, api.buildUrl(path, query), 'pages'],
+      queryFn: ({ pageParam }) =>
+        api.request({ path, query: { ...query, cursor: pageParam || null }, schema: createPageSchema(schema) }),
+      initialPageParam: '',
+      getNextPageParam: (page) => page.nextCursor,
+      enabled,
+    });
+  return {
+    items: useMemo(() => (enabled && data ? data.pages.flatMap((page) => page.items) : []), [data, enabled]),
+    isLoading: isLoading || isFetchingNextPage,
+    hasMore: enabled && hasNextPage,
+    error: enabled ? error : null,
+    loadMore: () => {
+      if (enabled && hasNextPage && !isFetching) void fetchNextPage();
+    },
+    retry: () => void refetch(),
+  };
+}
+
+export interface LoadedRecord<Item> {
+  record: Item | undefined;
+  error: Error | null;
+  retry: () => void;
+}
+
+/** Returns a record from the cache, or else from `path` on the server. Queued commands show in both. */
+export function useLoadedRecord<Kind extends RecordKind>(
+  kind: Kind,
+  id: string | null,
+  path: string,
+): LoadedRecord<RecordsByKind[Kind]> {
+  const client = useSyncClient();
+  const needsFetch = useAtomValue(
+    useMemo(() => atom((get) => id !== null && !get(syncStateAtom).cachedTables[kind].has(id)), [kind, id]),
+  );
+  const { data, error, refetch } = useServerQuery<SyncedRecord>({
+    path,
+    schema: recordSchemas[kind],
+    enabled: needsFetch,
+  });
+  const isRefused = error instanceof ProblemError && error.status === 404;
+  const fetchedRecord = needsFetch && !isRefused ? data : undefined;
+
+  useLayoutEffect(
+    () => fetchedRecord && client.holdRecord({ kind, id: fetchedRecord.id, record: fetchedRecord }),
+    [client, kind, fetchedRecord],
+  );
+  return { record: useRecord(kind, id), error: needsFetch ? error : null, retry: () => void refetch() };
+}
+
+/** Returns a function for writes that are not queued. When it resolves, the cache already shows the result. */
+export function useOnlineWrite(): <Body>(request: ApiRequest<Body>) => Promise<Body> {
+  const client = useSyncClient();
+  const queryClient = useQueryClient();
+  return useCallback(
+    async (request) => {
+      const body = await client.api.request(request);
+      await client.pullNow();
+      void queryClient.invalidateQueries({ queryKey: [SERVER_DATA_KEY] });
+      return body;
+    },
+    [client, queryClient],
+  );
+}

@@ -1,0 +1,29 @@
+import type { TaskSummary } from '@trm/domain/tasks/schemas';
+import { pick, pickBy } from 'es-toolkit';
+import { useState, type ReactNode } from 'react';
+import { DateTimeField } from '../../ui/date-fields';
+import { FormDialog, useInputForm } from '../../ui/input-form';
+import { AssigneeField } from './AssigneeField';
+import { DescriptionField, PriorityField, TitleField } from './content-fields';
+import { useTaskDispatch } from './use-task-dispatch';
+
+export function EditTaskDialog({ task, onClose }: { task: TaskSummary; onClose: () => void }): ReactNode {
+  const dispatchAction = useTaskDispatch();
+  const [initialValues] = useState(() => pick(task, ['title', 'description', 'assigneeId', 'dueAt', 'priority']));
+  const form = useInputForm({
+    initialValues,
+    // Only changed fields are sent, so that a queued edit does not undo somebody else's.
+    onSubmit: (values) =>
+      dispatchAction(task, { ...pickBy(values, (value, name) => value !== initialValues[name]), type: 'edit' }),
+    onSuccess: onClose,
+  });
+  return (
+    <FormDialog title="Edit task" form={form} submitLabel="Save" onClose={onClose}>
+      <TitleField {...form.bindField('title')} />
+      <DescriptionField {...form.bindField('description')} />
+      <AssigneeField {...form.bindField('assigneeId')} />
+      <DateTimeField {...form.bindField('dueAt')} label="Due" />
+      <PriorityField {...form.bindField('priority')} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,95 @@
+import { canPerformTaskAction } from '@trm/domain/tasks/permissions';
+import type { Task } from '@trm/domain/tasks/schemas';
+import { capitalize } from 'es-toolkit';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Fact, Facts } from '../../ui/Facts';
+import { Column } from '../../ui/layout';
+import { formatInstant } from '../../ui/locale';
+import { useNow } from '../../ui/now';
+import { Screen, Section } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import type { PinnedForm } from '../forms/use-pinned-form';
+import { Timeline } from '../history/Timeline';
+import { useMemberName } from '../members/member-names';
+import { RefusalBanner } from '../sync/delivery';
+import { useActor, useRecord } from '../sync/records';
+import { EditTaskDialog } from './EditTaskDialog';
+import { CancelTasksDialog, ReassignTasksDialog } from './task-dialogs';
+import { TaskTags, useIsUnassigned } from './TaskTags';
+
+export interface TaskViewProps {
+  task: Task;
+  form: PinnedForm;
+  onBack: (() => void) | null;
+}
+
+function TaskHeading({ task }: { task: Task }): ReactNode {
+  const site = useRecord('site', task.siteId);
+  return (
+    <Column gap="md">
+      <Text variant="headlineSmall" role="heading" selectable>
+        {task.title}
+      </Text>
+      <TaskTags task={task} />
+      {task.description !== '' && <Text selectable>{task.description}</Text>}
+      <Facts>
+        <Fact label="Due" value={formatInstant(task.dueAt, useNow())} />
+        <Fact label="Assignee" value={useMemberName(task.assigneeId)} />
+        <Fact label="Priority" value={capitalize(task.priority)} />
+        {site && <Fact label="Site" value={site.name} />}
+      </Facts>
+    </Column>
+  );
+}
+
+/** What every view of a task shows. `children` are its form or its answers. */
+export function TaskLayout({
+  task,
+  onBack,
+  footer,
+  children,
+}: PropsWithChildren<Omit<TaskViewProps, 'form'> & { footer: ReactNode }>): ReactNode {
+  const actor = useActor();
+  const isUnassigned = useIsUnassigned(task);
+  const [openDialog, setOpenDialog] = useState<'edit' | 'reassign' | 'cancel' | null>(null);
+  const closeDialog = (): void => setOpenDialog(null);
+  const canEdit = canPerformTaskAction(actor, task, 'edit');
+  const returnComment = task.status === 'cancelled' ? null : task.attempts.at(-1)?.returnComment;
+
+  return (
+    <Screen
+      title="Task"
+      onBack={onBack}
+      footer={footer}
+      headerActions={
+        <>
+          {canEdit && <Button variant="text" label="Edit" onPress={() => setOpenDialog('edit')} />}
+          {canEdit && <Button variant="text" label="Reassign" onPress={() => setOpenDialog('reassign')} />}
+          {canPerformTaskAction(actor, task, 'cancel') && (
+            <Button variant="text" label="Cancel task" onPress={() => setOpenDialog('cancel')} />
+          )}
+        </>
+      }
+    >
+      <RefusalBanner recordId={task.id} />
+      <TaskHeading task={task} />
+      {isUnassigned && canEdit && (
+        <Banner tone="warning" message="The assignee can no longer do this task. Reassign it to somebody who can." />
+      )}
+      {returnComment ? (
+        <Banner tone="warning" icon={Undo2} title="What needs to change" message={returnComment} />
+      ) : null}
+      {children}
+      <Section title="History">
+        <Timeline events={task.history} />
+      </Section>
+
+      {openDialog === 'edit' && <EditTaskDialog task={task} onClose={closeDialog} />}
+      {openDialog === 'reassign' && <ReassignTasksDialog tasks={[task]} onClose={closeDialog} />}
+      {openDialog === 'cancel' && <CancelTasksDialog tasks={[task]} onClose={closeDialog} />}
+    </Screen>
+  );
+}

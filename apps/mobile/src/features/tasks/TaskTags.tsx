@@ -1,0 +1,49 @@
+import { isAssignable } from '@trm/domain/members/permissions';
+import type { TaskStatus, TaskSummary } from '@trm/domain/tasks/schemas';
+import { isActive, isOverdue, TASK_STATUS_LABELS } from '@trm/domain/tasks/status';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Ban from 'lucide-react-native/icons/ban';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Flag from 'lucide-react-native/icons/flag';
+import Send from 'lucide-react-native/icons/send';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { Row } from '../../ui/layout';
+import { useNow } from '../../ui/now';
+import { Tag, type TagProps } from '../../ui/Tag';
+import { DeliveryTag } from '../sync/delivery';
+import { useRecord } from '../sync/records';
+
+export const STATUS_APPEARANCE: Record<TaskStatus, Omit<TagProps, 'label'>> = {
+  open: { icon: Circle, tone: 'neutral' },
+  in_progress: { icon: CirclePlay, tone: 'info' },
+  submitted: { icon: Send, tone: 'info' },
+  returned: { icon: Undo2, tone: 'warning' },
+  accepted: { icon: CircleCheck, tone: 'success' },
+  cancelled: { icon: Ban, tone: 'neutral' },
+};
+
+/** Whether the task still needs doing and its assignee was deactivated or lost the role. */
+export function useIsUnassigned(task: TaskSummary): boolean {
+  const assignee = useRecord('member', task.assigneeId);
+  return isActive(task) && assignee !== undefined && !isAssignable(assignee);
+}
+
+export function TaskTags({ task }: { task: TaskSummary }): ReactNode {
+  const now = useNow();
+  const isUnassigned = useIsUnassigned(task);
+  return (
+    <Row wrap gap="xs">
+      <Tag label={TASK_STATUS_LABELS[task.status]} {...STATUS_APPEARANCE[task.status]} />
+      {isOverdue(task, now) && <Tag label="Overdue" icon={AlarmClock} tone="danger" />}
+      {task.priority === 'high' && isActive(task) && <Tag label="High priority" icon={ChevronsUp} tone="warning" />}
+      {task.flagged && <Tag label="Flagged" icon={Flag} tone="warning" />}
+      {isUnassigned && <Tag label="Unassigned" icon={UserX} tone="danger" />}
+      <DeliveryTag recordId={task.id} />
+    </Row>
+  );
+}

@@ -1,0 +1,94 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
+import { Text } from './Text';
+import { CORNER_RADIUS, SPACE, TOUCH_TARGET, useAppTheme } from './theme';
+import { Touchable } from './Touchable';
+
+export interface Action {
+  /** Also the accessible name. */
+  label: string;
+  icon?: LucideIcon;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+type IconAction = Action & { icon: LucideIcon };
+
+export interface ButtonProps extends Action {
+  variant?: 'primary' | 'secondary' | 'text';
+  loading?: boolean;
+}
+
+export function Button({
+  label,
+  icon: Icon,
+  variant = 'secondary',
+  loading = false,
+  disabled = false,
+  onPress,
+}: ButtonProps): ReactNode {
+  const { colors } = useAppTheme();
+  const { color, ...surface } = {
+    primary: { color: colors.onPrimary, backgroundColor: colors.primary, borderColor: colors.primary, minWidth: 104 },
+    secondary: { color: colors.onSurface, backgroundColor: colors.surface, borderColor: colors.outline },
+    text: { color: colors.primary, borderColor: 'transparent', paddingHorizontal: SPACE.sm },
+  }[variant];
+  return (
+    <Touchable
+      aria-busy={loading}
+      disabled={disabled || loading}
+      onPress={() => onPress()}
+      style={[styles.button, surface]}
+    >
+      {loading ? <ActivityIndicator aria-hidden color={color} /> : Icon && <Icon color={color} size={20} />}
+      <Text variant="labelLarge" style={{ color }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function IconButton({ label, icon: Icon, disabled, onPress }: IconAction): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.iconButton}>
+      <Icon color={colors.onSurfaceVariant} size={22} />
+    </Touchable>
+  );
+}
+
+/** The bottom padding that keeps a list's last row clear of a `FloatingButton`. */
+export const FLOATING_BUTTON_CLEARANCE = 88;
+
+/** The primary action of a list. */
+export function FloatingButton({ label, icon: Icon, onPress }: Omit<IconAction, 'disabled'>): ReactNode {
+  const { colors } = useAppTheme();
+  return (
+    <FAB
+      label={label}
+      icon={({ color, size }) => <Icon color={color} size={size} />}
+      color={colors.onPrimary}
+      onPress={() => onPress()}
+      style={[styles.floatingButton, { backgroundColor: colors.primary }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.lg,
+    borderWidth: 1,
+    borderRadius: CORNER_RADIUS,
+  },
+  iconButton: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  floatingButton: { position: 'absolute', right: SPACE.lg, bottom: SPACE.lg },
+});

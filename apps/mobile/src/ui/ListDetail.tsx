@@ -1,0 +1,54 @@
+import { router, type Href } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useBreakpoint } from './breakpoints';
+import { layoutStyles } from './layout';
+import { useAppTheme } from './theme';
+
+export interface ListSelection {
+  /** The record shown beside the list, if any. */
+  openId: string | null;
+  onOpen: (id: string) => void;
+}
+
+interface ListDetailProps {
+  /** The record's own route, used when the window has room for one pane. Must be a stable function. */
+  getDetailHref: (id: string) => Href;
+  renderList: (selection: ListSelection) => ReactNode;
+  renderDetail: (id: string) => ReactNode;
+  placeholder: ReactNode;
+}
+
+/** A list with its detail beside it on a tablet, and on a screen of its own on a phone. */
+export function ListDetail({ getDetailHref, renderList, renderDetail, placeholder }: ListDetailProps): ReactNode {
+  const { colors } = useAppTheme();
+  const isSplit = useBreakpoint('split');
+  const [openId, setOpenId] = useState<string | null>(null);
+  const onOpen = useCallback(
+    (id: string) => (isSplit ? setOpenId(id) : router.push(getDetailHref(id))),
+    [isSplit, getDetailHref],
+  );
+
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          isSplit ? styles.listPane : layoutStyles.fill,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ]}
+      >
+        {renderList({ openId: isSplit ? openId : null, onOpen })}
+      </View>
+      {isSplit && (
+        <View key={openId} style={layoutStyles.fill}>
+          {openId === null ? placeholder : renderDetail(openId)}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, flexDirection: 'row' },
+  listPane: { width: '40%', minWidth: 320, maxWidth: 480, borderRightWidth: 1 },
+});

@@ -1,0 +1,68 @@
+import { parseISO } from 'date-fns/parseISO';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, en, registerTranslation, TimePicker as ClockPicker } from 'react-native-paper-dates';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { LOCALE, toCalendarDate, USES_24_HOUR_CLOCK } from './locale';
+
+// Month names and formats follow the device's locale; the pickers' buttons stay in the app's language.
+registerTranslation(LOCALE, en);
+
+interface PickerProps {
+  label: string;
+  value: string | null;
+  onPick: (value: string) => void;
+  onClose: () => void;
+}
+
+/** Picks a `YYYY-MM-DD` date with one tap. */
+export function DatePicker({ label, value, onPick, onClose }: PickerProps): ReactNode {
+  const pickDate = ({ date }: { date: Date | undefined }): void => {
+    if (date) onPick(toCalendarDate(date));
+    onClose();
+  };
+  return (
+    <Dialog title={label} layout="fill" onClose={onClose}>
+      <Calendar
+        mode="single"
+        locale={LOCALE}
+        startWeekOnMonday
+        date={value ? parseISO(value) : undefined}
+        onChange={pickDate}
+      />
+    </Dialog>
+  );
+}
+
+/** Picks an `HH:mm` time. */
+export function TimePicker({ label, value, onPick, onClose }: PickerProps): ReactNode {
+  const [hours = 0, minutes = 0] = value?.split(':').map(Number) ?? [];
+  const [time, setTime] = useState({ hours, minutes });
+  const [focusedUnit, setFocusedUnit] = useState<'hours' | 'minutes'>('hours');
+  const confirmTime = (): void => {
+    // The clock face reports midnight as hour 24.
+    onPick([time.hours % 24, time.minutes].map((part) => String(part).padStart(2, '0')).join(':'));
+    onClose();
+  };
+  return (
+    <Dialog title={label} onClose={onClose} actions={<Button variant="primary" label="Done" onPress={confirmTime} />}>
+      <View style={styles.clock}>
+        <ClockPicker
+          {...time}
+          inputType="picker"
+          locale={LOCALE}
+          use24HourClock={USES_24_HOUR_CLOCK}
+          focused={focusedUnit}
+          onFocusInput={setFocusedUnit}
+          onChange={({ focused, ...newTime }) => {
+            setTime(newTime);
+            if (focused) setFocusedUnit(focused);
+          }}
+        />
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ clock: { alignItems: 'center' } });
