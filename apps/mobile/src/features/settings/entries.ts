@@ -1,4 +1,9 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Stamp from 'lucide-react-native/icons/stamp';
 import Store from 'lucide-react-native/icons/store';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
@@ -20,11 +25,32 @@ export const ORGANISATION_ENTRIES: SettingsEntry[] = [
     isVisibleAtom: isAdminAtom,
   },
   {
+    path: '/settings/sites',
+    label: 'Sites',
+    description: 'For organisations with several shops',
+    icon: MapPin,
+    isVisibleAtom: isAdminAtom,
+  },
+  {
     path: '/settings/templates',
     label: 'Templates',
     description: 'The forms that people fill in',
     icon: ListChecks,
     isVisibleAtom: createPermissionAtom('manageTemplates'),
+  },
+  {
+    path: '/settings/request-types',
+    label: 'Request types',
+    description: 'What people can ask for, and who decides',
+    icon: Stamp,
+    isVisibleAtom: isAdminAtom,
+  },
+  {
+    path: '/settings/mappings',
+    label: 'Saved mappings',
+    description: 'How your spreadsheets become tasks',
+    icon: Columns3,
+    isVisibleAtom: createPermissionAtom('createTasks'),
   },
   {
     path: '/settings/organisation',
@@ -37,4 +63,6 @@ export const ORGANISATION_ENTRIES: SettingsEntry[] = [
 
 export const PERSONAL_ENTRIES: SettingsEntry[] = [
   { path: '/settings/profile', label: 'Profile', description: 'Your name and roles', icon: User },
+  { path: '/settings/notifications', label: 'Notifications', description: 'What you hear about, and how', icon: Bell },
+  { path: '/settings/sync', label: 'Sync', description: 'What is waiting to be sent', icon: RefreshCw },
 ];

@@ -1,14 +1,15 @@
 import type { Permission } from '@trm/domain/members/permissions';
+import { useAtomValue, type Atom } from 'jotai';
 import Lock from 'lucide-react-native/icons/lock';
 import { Suspense, type ComponentType, type ReactNode } from 'react';
 import { EmptyState, LoadingState } from '../../ui/states';
-import { usePermission } from '../sync/records';
 import { GO_HOME_ACTION } from './navigation';
+import { createPermissionAtom } from './visibility';
 
-/** Gates a route by role, however it is reached. `RouteScreen` may be lazy. */
-export function requirePermission(permission: Permission, RouteScreen: ComponentType): ComponentType {
+/** Gates a route, however it is reached. `RouteScreen` may be lazy. */
+export function gateScreen(isAllowedAtom: Atom<boolean>, RouteScreen: ComponentType): ComponentType {
   return function GatedScreen(): ReactNode {
-    if (!usePermission(permission)) {
+    if (!useAtomValue(isAllowedAtom)) {
       return (
         <EmptyState
           icon={Lock}
@@ -24,4 +25,8 @@ export function requirePermission(permission: Permission, RouteScreen: Component
       </Suspense>
     );
   };
+}
+
+export function requirePermission(permission: Permission, RouteScreen: ComponentType): ComponentType {
+  return gateScreen(createPermissionAtom(permission), RouteScreen);
 }

@@ -1,0 +1,3 @@
+import type { Demo } from './demo';
+
+export const seedChain: (demo: Demo) => Promise<void> = () => Promise.resolve();
