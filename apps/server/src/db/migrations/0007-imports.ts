@@ -1,1 +1,43 @@
-export default ``;
+export default `
+  create table column_mappings (
+    org_id uuid not null references organisations,
+    id uuid not null,
+    name text not null,
+    mapping jsonb not null,
+    updated_at timestamptz not null,
+    primary key (org_id, id)
+  );
+
+  create table import_batches (
+    org_id uuid not null,
+    id uuid not null,
+    creator_id uuid not null,
+    file_name text not null,
+    mapping_id uuid,
+    headers jsonb not null,
+    fingerprint text not null,
+    created_at timestamptz not null,
+    primary key (org_id, id),
+    foreign key (org_id, creator_id) references members,
+    foreign key (org_id, mapping_id) references column_mappings
+  );
+  create index on import_batches (org_id, created_at, id);
+  create index on import_batches (org_id, creator_id, created_at, id);
+  create index on import_batches (org_id, fingerprint);
+  create index on import_batches (org_id, mapping_id) where mapping_id is not null;
+
+  -- A row with neither task_id nor error_code is pending: its planned_task has not been generated yet.
+  create table import_rows (
+    org_id uuid not null,
+    batch_id uuid not null,
+    "row" integer not null,
+    cells jsonb not null,
+    planned_task jsonb,
+    task_id uuid,
+    error_code text,
+    error_reason text,
+    primary key (org_id, batch_id, "row"),
+    foreign key (org_id, batch_id) references import_batches,
+    foreign key (org_id, task_id) references tasks
+  );
+`;

@@ -1,0 +1,31 @@
+import type { Mapping } from '@trm/domain/imports/mapping';
+import type { PlannedTask, RowErrorCode } from '@trm/domain/imports/schemas';
+import type { JsonColumn } from '../db/tables';
+
+declare module '../db/tables' {
+  interface Tables {
+    columnMappings: { orgId: string; id: string; name: string; mapping: JsonColumn<Mapping>; updatedAt: string };
+    importBatches: {
+      orgId: string;
+      id: string;
+      creatorId: string;
+      fileName: string;
+      mappingId: string | null;
+      headers: JsonColumn<string[]>;
+      /** A hash of the source rows, to recognise a repeated import. */
+      fingerprint: string;
+      createdAt: string;
+    };
+    importRows: {
+      orgId: string;
+      batchId: string;
+      /** The row number that a spreadsheet program shows. */
+      row: number;
+      cells: JsonColumn<string[]>;
+      plannedTask: JsonColumn<PlannedTask | null>;
+      taskId: string | null;
+      errorCode: RowErrorCode | null;
+      errorReason: string | null;
+    };
+  }
+}
