@@ -2,6 +2,8 @@ import type { RunExclusive } from '@trm/sync/client-types';
 import type { KeyValueStore } from '@trm/sync/storage';
 import { useAtomValue } from 'jotai';
 import { atomWithDefault } from 'jotai/utils';
+import type { Monitor } from './features/monitoring/monitor';
+import type { Notifier } from './features/notifications/notifier';
 import type { PhotoStore } from './features/photos/photo-store';
 
 /** What an entry point hands in. */
@@ -10,6 +12,8 @@ export interface AppServices {
   openStore: (storeId: string) => KeyValueStore;
   runExclusive: RunExclusive;
   photoStore: PhotoStore;
+  notifier: Notifier;
+  monitor: Monitor;
 }
 
 export const servicesAtom = atomWithDefault<AppServices>(() => {

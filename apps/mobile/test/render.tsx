@@ -5,6 +5,8 @@ import type { ReactElement } from 'react';
 import { buildMember, ORG_ID } from '../../../packages/domain/test/builders';
 import { createMemoryStorage } from '../../../packages/sync/test/memory-storage';
 import { AppProviders } from '../src/AppProviders';
+import { DISABLED_MONITOR } from '../src/features/monitoring/monitor';
+import { createRecordingNotifier } from './notifier';
 
 function createMemoryPhotoStore() {
   const urisByFileId = new Map<string, string>();
@@ -34,6 +36,8 @@ export function renderSignedIn(element: ReactElement, { member = buildMember(), 
     openStore,
     runExclusive: (_name, operation) => operation(),
     photoStore: createMemoryPhotoStore(),
+    notifier: createRecordingNotifier(),
+    monitor: DISABLED_MONITOR,
     ...services,
   };
   return render(<AppProviders services={appServices}>{element}</AppProviders>);

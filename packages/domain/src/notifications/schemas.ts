@@ -13,15 +13,18 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
+/** The record that a notification is about. */
+export const notificationTargetSchema = z
+  .object({ taskId: idSchema, requestId: idSchema, scheduleId: idSchema, batchId: idSchema })
+  .partial();
+export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
 export const notificationMessageSchema = z.object({
   title: z.string(),
   body: z.string(),
-  data: z.object({
+  data: notificationTargetSchema.extend({
     kind: z.enum(NOTIFICATION_KINDS),
-    taskId: idSchema.optional(),
-    requestId: idSchema.optional(),
-    scheduleId: idSchema.optional(),
-    batchId: idSchema.optional(),
+    dueAt: instantSchema.optional().describe('For `task_due`: the due time that the reminder is for'),
   }),
 });
 export type NotificationMessage = z.infer<typeof notificationMessageSchema>;
@@ -33,3 +36,7 @@ export const notificationSchema = notificationMessageSchema.extend({
   readAt: instantSchema.nullable(),
 });
 export type Notification = z.infer<typeof notificationSchema>;
+
+export const MAX_READ_IDS_PER_REQUEST = 500;
+
+export const markReadSchema = z.object({ ids: z.array(idSchema).max(MAX_READ_IDS_PER_REQUEST) });
