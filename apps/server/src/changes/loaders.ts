@@ -4,6 +4,8 @@ import { loadTemplates } from '../forms/queries';
 import { loadMembers } from '../members/queries';
 import { loadCachedNotifications } from '../notifications/queries';
 import { loadOrganisations } from '../organisations/queries';
+import { loadAbsences } from '../requests/leave';
+import { loadCachedRequests, loadRequestTypes } from '../requests/queries';
 import { loadSites } from '../sites/queries';
 import { loadCachedTasks } from '../tasks/queries';
 
@@ -16,5 +18,8 @@ export const RECORD_LOADERS: { [Kind in RecordKind]: RecordLoader<RecordsByKind[
   // Immutable, so never logged: a version is sent with each record that pins it.
   templateVersion: () => Promise.resolve([]),
   task: loadCachedTasks,
+  requestType: loadRequestTypes,
+  request: loadCachedRequests,
+  absence: loadAbsences,
   notification: loadCachedNotifications,
 };

@@ -1,8 +1,13 @@
 import type { Actor } from '@trm/domain/members/permissions';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { isVisibleRequest } from '../requests/visibility';
 import { isVisibleTask } from '../tasks/visibility';
 
 /** Events, responses and photos are visible to whoever may see the record whose id is in `parentIdColumn`. */
 export function hasVisibleParent(actor: Actor, parentIdColumn: string): RawBuilder<SqlBool> {
-  return sql`exists (select from tasks where tasks.id = ${sql.ref(parentIdColumn)} and ${isVisibleTask(actor)})`;
+  const parentId = sql.ref(parentIdColumn);
+  return sql`(
+    exists (select from tasks where tasks.id = ${parentId} and ${isVisibleTask(actor)})
+    or exists (select from requests where requests.id = ${parentId} and ${isVisibleRequest(actor)})
+  )`;
 }

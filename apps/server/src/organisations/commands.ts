@@ -2,6 +2,7 @@ import { ROLES } from '@trm/domain/members/schemas';
 import type { CreateOrganisationInput, Organisation, UpdateOrganisationInput } from '@trm/domain/organisations/schemas';
 import type { Write } from '../db/write';
 import { addMember } from '../members/commands';
+import { createDefaultRequestTypes } from '../requests/type-commands';
 
 export async function createOrganisation(
   write: Write,
@@ -14,6 +15,7 @@ export async function createOrganisation(
   await db.insertInto('organisations').values(organisation).execute();
   await db.insertInto('organisationVersions').values({ orgId, version: 0, changedAt: now }).execute();
   await addMember(write, { id: accountId, name: input.memberName, roles: [...ROLES] });
+  await createDefaultRequestTypes(write, accountId);
   write.recordChange('organisation', orgId, [orgId]);
   return organisation;
 }

@@ -4,6 +4,9 @@ import { templateSchema, templateVersionSchema } from '../forms/schemas';
 import { memberSchema } from '../members/schemas';
 import { notificationSchema } from '../notifications/schemas';
 import { organisationSchema } from '../organisations/schemas';
+import { absenceSchema } from '../requests/leave';
+import { requestTypeSchema } from '../requests/request-types';
+import { requestSchema } from '../requests/schemas';
 import { siteSchema } from '../sites/schemas';
 import { taskSchema } from '../tasks/schemas';
 
@@ -18,6 +21,9 @@ export const recordSchemas = {
   template: templateSchema,
   templateVersion: templateVersionSchema,
   task: taskSchema,
+  requestType: requestTypeSchema,
+  request: requestSchema,
+  absence: absenceSchema,
   notification: notificationSchema,
 };
 

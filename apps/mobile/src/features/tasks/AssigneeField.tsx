@@ -3,15 +3,14 @@ import type { ReactNode } from 'react';
 import type { FieldBinding } from '../../ui/input-form';
 import { SelectField } from '../../ui/SelectField';
 import { assigneeOptionsAtom } from '../members/member-names';
+import { LeaveWarning, type DueTimeProps } from '../requests/leave/LeaveWarning';
 
-export function AssigneeField(props: FieldBinding<string>): ReactNode {
+export function AssigneeField({ dueAt, ...binding }: FieldBinding<string> & DueTimeProps): ReactNode {
+  const options = useAtomValue(assigneeOptionsAtom);
   return (
-    <SelectField
-      {...props}
-      label="Assignee"
-      placeholder="Choose a member"
-      isSearchable
-      options={useAtomValue(assigneeOptionsAtom)}
-    />
+    <>
+      <SelectField {...binding} label="Assignee" placeholder="Choose a member" isSearchable options={options} />
+      <LeaveWarning memberIds={[binding.value]} dueAt={dueAt} />
+    </>
   );
 }

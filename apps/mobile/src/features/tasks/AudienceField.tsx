@@ -1,11 +1,14 @@
-import type { Audience } from '@trm/domain/sites/audience';
+import { resolveAudience, type Audience } from '@trm/domain/sites/audience';
+import { uniq } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { RadioField, type Option } from '../../ui/choices';
 import type { FieldBinding } from '../../ui/input-form';
 import { MultiSelectField } from '../../ui/SelectField';
 import { assigneeOptionsAtom } from '../members/member-names';
+import { LeaveWarning, type DueTimeProps } from '../requests/leave/LeaveWarning';
 import { siteOptionsAtom } from '../sites/site-options';
+import { useTable } from '../sync/records';
 
 const AUDIENCE_TYPE_OPTIONS: Option<Audience['type']>[] = [
   { value: 'members', label: 'People' },
@@ -13,9 +16,15 @@ const AUDIENCE_TYPE_OPTIONS: Option<Audience['type']>[] = [
   { value: 'site_members', label: 'Everyone at sites' },
 ];
 
-export function AudienceField({ value: audience, error, onChange }: FieldBinding<Audience>): ReactNode {
+export function AudienceField({
+  value: audience,
+  error,
+  onChange,
+  dueAt,
+}: FieldBinding<Audience> & DueTimeProps): ReactNode {
   const assigneeOptions = useAtomValue(assigneeOptionsAtom);
   const siteOptions = useAtomValue(siteOptionsAtom);
+  const recipients = resolveAudience(audience, [...useTable('member').values()], [...useTable('site').values()]);
 
   const changeType = (type: Audience['type']): void => {
     if (type === audience.type) return;
@@ -52,6 +61,7 @@ export function AudienceField({ value: audience, error, onChange }: FieldBinding
           onChange={(siteIds) => onChange({ ...audience, siteIds })}
         />
       )}
+      <LeaveWarning memberIds={uniq(recipients.map(({ member }) => member.id))} dueAt={dueAt} />
     </>
   );
 }

@@ -21,7 +21,7 @@ export function EditTaskDialog({ task, onClose }: { task: TaskSummary; onClose: 
     <FormDialog title="Edit task" form={form} submitLabel="Save" onClose={onClose}>
       <TitleField {...form.bindField('title')} />
       <DescriptionField {...form.bindField('description')} />
-      <AssigneeField {...form.bindField('assigneeId')} />
+      <AssigneeField {...form.bindField('assigneeId')} dueAt={form.values.dueAt} />
       <DateTimeField {...form.bindField('dueAt')} label="Due" />
       <PriorityField {...form.bindField('priority')} />
     </FormDialog>

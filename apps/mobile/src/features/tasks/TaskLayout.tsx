@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import type { PinnedForm } from '../forms/use-pinned-form';
 import { Timeline } from '../history/Timeline';
 import { useMemberName } from '../members/member-names';
+import { LeaveWarning } from '../requests/leave/LeaveWarning';
 import { RefusalBanner } from '../sync/delivery';
 import { useActor, useRecord } from '../sync/records';
 import { EditTaskDialog } from './EditTaskDialog';
@@ -79,6 +80,7 @@ export function TaskLayout({
       {isUnassigned && canEdit && (
         <Banner tone="warning" message="The assignee can no longer do this task. Reassign it to somebody who can." />
       )}
+      {!isUnassigned && canEdit && <LeaveWarning memberIds={[task.assigneeId]} dueAt={task.dueAt} />}
       {returnComment ? (
         <Banner tone="warning" icon={Undo2} title="What needs to change" message={returnComment} />
       ) : null}

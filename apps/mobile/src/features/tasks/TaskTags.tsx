@@ -9,12 +9,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
 import Flag from 'lucide-react-native/icons/flag';
 import Send from 'lucide-react-native/icons/send';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { Row } from '../../ui/layout';
 import { useNow } from '../../ui/now';
 import { Tag, type TagProps } from '../../ui/Tag';
+import { useAssigneeAbsence } from '../requests/leave/absences';
 import { DeliveryTag } from '../sync/delivery';
 import { useRecord } from '../sync/records';
 
@@ -36,6 +38,7 @@ export function useIsUnassigned(task: TaskSummary): boolean {
 export function TaskTags({ task }: { task: TaskSummary }): ReactNode {
   const now = useNow();
   const isUnassigned = useIsUnassigned(task);
+  const absence = useAssigneeAbsence(task);
   return (
     <Row wrap gap="xs">
       <Tag label={TASK_STATUS_LABELS[task.status]} {...STATUS_APPEARANCE[task.status]} />
@@ -43,6 +46,7 @@ export function TaskTags({ task }: { task: TaskSummary }): ReactNode {
       {task.priority === 'high' && isActive(task) && <Tag label="High priority" icon={ChevronsUp} tone="warning" />}
       {task.flagged && <Tag label="Flagged" icon={Flag} tone="warning" />}
       {isUnassigned && <Tag label="Unassigned" icon={UserX} tone="danger" />}
+      {absence && !isUnassigned && <Tag label="Assignee on leave" icon={TreePalm} tone="warning" />}
       <DeliveryTag recordId={task.id} />
     </Row>
   );

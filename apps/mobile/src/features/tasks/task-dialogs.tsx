@@ -75,7 +75,7 @@ export function ReassignTasksDialog(props: TasksDialogProps): ReactNode {
       submitLabel="Reassign"
       onClose={props.onClose}
     >
-      <AssigneeField {...form.bindField('assigneeId')} />
+      <AssigneeField {...form.bindField('assigneeId')} dueAt={props.tasks.map(({ dueAt }) => dueAt)} />
     </FormDialog>
   );
 }
