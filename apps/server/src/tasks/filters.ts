@@ -1,28 +1,21 @@
+import { EQUALITY_FILTERS } from '@trm/domain/tasks/matching';
 import type { TaskFilter } from '@trm/domain/tasks/schemas';
-import { ACTIVE_STATUSES } from '@trm/domain/tasks/status';
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { ACTIVE_STATUSES, SUBMITTED_STATUSES } from '@trm/domain/tasks/status';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { containsText, isAnyOf } from '../db/expressions';
 import type { Tables } from '../db/tables';
 
-const EQUALITY_FILTERS = [
-  'assigneeId',
-  'creatorId',
-  'templateId',
-  'batchId',
-  'scheduleId',
-  'groupId',
-  'siteId',
-  'flagged',
-] as const;
-
 const eb = expressionBuilder<Tables, 'tasks'>();
+
+/** The instant at which a task counts on the overview. `least` ignores a null `submitted_at`. */
+export const COUNTED_AT = sql<string>`least(tasks.submitted_at, tasks.due_at)`;
 
 export function isOverdueTask(now: string): Expression<SqlBool> {
   return eb.and([isAnyOf('tasks.status', ACTIVE_STATUSES), eb('tasks.dueAt', '<', now)]);
 }
 
 export function matchesTaskFilter(filter: TaskFilter, now: string): Expression<SqlBool> {
-  const { status, overdue, dueFrom, dueTo, updatedBefore, search } = filter;
+  const { status, overdue, timeliness, dueFrom, dueTo, countedFrom, countedTo, updatedBefore, search } = filter;
   const conditions: Expression<SqlBool>[] = [];
   for (const column of EQUALITY_FILTERS) {
     const value = filter[column];
@@ -30,8 +23,17 @@ export function matchesTaskFilter(filter: TaskFilter, now: string): Expression<S
   }
   if (status) conditions.push(isAnyOf('tasks.status', status));
   if (overdue !== undefined) conditions.push(overdue ? isOverdueTask(now) : eb.not(isOverdueTask(now)));
+  if (timeliness) {
+    conditions.push(
+      isAnyOf('tasks.status', SUBMITTED_STATUSES),
+      eb('tasks.submittedAt', timeliness === 'on_time' ? '<=' : '>', eb.ref('tasks.dueAt')),
+    );
+  }
   if (dueFrom) conditions.push(eb('tasks.dueAt', '>=', dueFrom));
   if (dueTo) conditions.push(eb('tasks.dueAt', '<=', dueTo));
+  // The bound on `dueAt` is implied, and lets the query use an index.
+  if (countedFrom) conditions.push(eb(COUNTED_AT, '>=', countedFrom), eb('tasks.dueAt', '>=', countedFrom));
+  if (countedTo) conditions.push(eb(COUNTED_AT, '<=', countedTo));
   if (updatedBefore) conditions.push(eb('tasks.updatedAt', '<', updatedBefore));
   if (search) conditions.push(eb.or([containsText('tasks.title', search), containsText('tasks.description', search)]));
   return eb.and(conditions);

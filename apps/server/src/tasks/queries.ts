@@ -2,7 +2,7 @@ import { addMilliseconds } from '@trm/domain/durations';
 import type { Page } from '@trm/domain/pagination';
 import { idSchema, instantSchema } from '@trm/domain/primitives';
 import { CACHE_RETENTION_MS } from '@trm/domain/sync/records';
-import type { Task, TaskListQuery, TaskSummary } from '@trm/domain/tasks/schemas';
+import type { Task, TaskCount, TaskFilter, TaskListQuery, TaskSummary } from '@trm/domain/tasks/schemas';
 import { FINISHED_STATUSES } from '@trm/domain/tasks/status';
 import type { SelectQueryBuilder } from 'kysely';
 import { z } from 'zod';
@@ -60,4 +60,11 @@ export async function paginateTasks<Row extends Pick<TaskSummary, 'id' | 'dueAt'
 
 export function listTasks(context: ReadContext, query: TaskListQuery): Promise<Page<TaskSummary>> {
   return paginateTasks(selectVisibleTasks(context).selectAll('tasks'), query, context.now);
+}
+
+export function countTasks(context: ReadContext, filter: TaskFilter): Promise<TaskCount> {
+  return selectVisibleTasks(context)
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where(matchesTaskFilter(filter, context.now))
+    .executeTakeFirstOrThrow();
 }

@@ -3,6 +3,8 @@ import {
   createTaskSchema,
   taskActionSchema,
   taskActionSchemas,
+  taskCountSchema,
+  taskFilterSchema,
   taskListQuerySchema,
   taskSchema,
   taskSummarySchema,
@@ -11,7 +13,7 @@ import { capitalize } from 'es-toolkit';
 import { registerRecordRoute } from '../http/read-routes';
 import { getReadContext, handleWrite, orgParamsSchema, recordParamsSchema, type App } from '../http/routing';
 import { createTask, performTaskAction } from './commands';
-import { listTasks, loadTasks } from './queries';
+import { countTasks, listTasks, loadTasks } from './queries';
 
 const STATUS_ACTION_TYPES = ['start', 'submit', 'accept', 'return', 'cancel'] as const;
 
@@ -36,6 +38,20 @@ export function registerTaskRoutes(app: App): void {
       },
     },
     (request) => listTasks(getReadContext(request), request.query),
+  );
+
+  app.get(
+    '/orgs/:orgId/tasks/count',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: 'Count the tasks of a list',
+        params: orgParamsSchema,
+        querystring: taskFilterSchema,
+        response: { 200: taskCountSchema },
+      },
+    },
+    (request) => countTasks(getReadContext(request), request.query),
   );
 
   app.post(

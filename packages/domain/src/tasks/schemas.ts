@@ -116,6 +116,7 @@ export const taskFilterSchema = z
       .pipe(z.array(z.enum(TASK_STATUSES))),
     overdue: z.stringbool(),
     flagged: z.stringbool(),
+    timeliness: z.enum(['on_time', 'late']).describe('Submitted or accepted tasks, by when the work was done'),
     templateId: idSchema,
     batchId: idSchema,
     scheduleId: idSchema,
@@ -123,11 +124,16 @@ export const taskFilterSchema = z
     siteId: idSchema,
     dueFrom: instantSchema.describe('Inclusive'),
     dueTo: instantSchema.describe('Inclusive'),
+    countedFrom: instantSchema.describe('Inclusive. A task counts at the earlier of `submittedAt` and `dueAt`.'),
+    countedTo: instantSchema.describe('Inclusive'),
     updatedBefore: instantSchema,
     search: createTextSchema(MAX_TITLE_LENGTH).describe('Text in the title or description, in any case'),
   })
   .partial();
 export type TaskFilter = z.infer<typeof taskFilterSchema>;
+
+export const taskCountSchema = z.object({ count: z.int() });
+export type TaskCount = z.infer<typeof taskCountSchema>;
 
 export const taskListQuerySchema = taskFilterSchema.extend({
   ...pageQuerySchema.shape,

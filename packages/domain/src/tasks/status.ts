@@ -4,6 +4,9 @@ import type { TaskActionType, TaskStatus, TaskSummary } from './schemas';
 /** The statuses in which the assignee still has work to do. */
 export const ACTIVE_STATUSES: readonly TaskStatus[] = ['open', 'in_progress', 'returned'];
 export const FINISHED_STATUSES: readonly TaskStatus[] = ['accepted', 'cancelled'];
+export const UNFINISHED_STATUSES: readonly TaskStatus[] = [...ACTIVE_STATUSES, 'submitted'];
+/** The statuses in which the latest submission stands. */
+export const SUBMITTED_STATUSES: readonly TaskStatus[] = ['submitted', 'accepted'];
 
 export const TASK_STATUS_LABELS: Record<TaskStatus, string> = {
   open: 'Open',
@@ -20,6 +23,10 @@ export function isActive({ status }: Pick<TaskSummary, 'status'>): boolean {
 
 export function isFinished({ status }: Pick<TaskSummary, 'status'>): boolean {
   return FINISHED_STATUSES.includes(status);
+}
+
+export function isSubmitted({ status }: Pick<TaskSummary, 'status'>): boolean {
+  return SUBMITTED_STATUSES.includes(status);
 }
 
 export function isOverdue(task: Pick<TaskSummary, 'status' | 'dueAt'>, now: string): boolean {

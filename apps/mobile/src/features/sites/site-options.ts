@@ -1,3 +1,4 @@
+import type { Site } from '@trm/domain/sites/schemas';
 import { atom } from 'jotai';
 import type { Option } from '../../ui/choices';
 import { tableAtoms } from '../sync/records';
@@ -8,6 +9,13 @@ export const sortedSitesAtom = atom((get) =>
   ),
 );
 
-export const siteOptionsAtom = atom((get): Option<string>[] =>
-  get(sortedSitesAtom).map(({ id, name, code }) => ({ value: id, label: name, description: code })),
+export function toSiteOption({ id, name, code, closed }: Site): Option<string> {
+  return { value: id, label: name, description: closed ? `${code} · Closed` : code };
+}
+
+/** The sites that can receive new tasks. */
+export const siteOptionsAtom = atom((get) =>
+  get(sortedSitesAtom)
+    .filter(({ closed }) => !closed)
+    .map(toSiteOption),
 );

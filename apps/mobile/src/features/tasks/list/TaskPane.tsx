@@ -1,20 +1,30 @@
+import type { TaskFilter } from '@trm/domain/tasks/schemas';
 import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import type { ReactNode } from 'react';
-import { ListDetail } from '../../../ui/ListDetail';
+import { ListDetail, type ListSelection } from '../../../ui/ListDetail';
 import { EmptyState } from '../../../ui/states';
 import { getTaskHref, TaskDetail } from '../TaskScreen';
 import type { TaskParty } from './own-tasks';
-import { TaskList } from './TaskList';
+import { OwnTaskList } from './OwnTaskList';
+import { ServerTaskList } from './ServerTaskList';
 
-export function TaskPane({ party }: { party: TaskParty }): ReactNode {
+function TaskListDetail({ renderList }: { renderList: (selection: ListSelection) => ReactNode }): ReactNode {
   return (
     <ListDetail
       getDetailHref={getTaskHref}
-      renderList={(selection) => <TaskList party={party} {...selection} />}
+      renderList={renderList}
       renderDetail={(taskId) => <TaskDetail taskId={taskId} onBack={null} />}
       placeholder={
         <EmptyState icon={ClipboardPen} title="No task open" message="Choose a task from the list to see it here." />
       }
     />
   );
+}
+
+export function TaskPane({ party }: { party: TaskParty }): ReactNode {
+  return <TaskListDetail renderList={(selection) => <OwnTaskList party={party} {...selection} />} />;
+}
+
+export function ServerTaskPane({ filter }: { filter: TaskFilter }): ReactNode {
+  return <TaskListDetail renderList={(selection) => <ServerTaskList fixedFilter={filter} {...selection} />} />;
 }

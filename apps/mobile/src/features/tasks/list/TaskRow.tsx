@@ -1,33 +1,37 @@
 import type { TaskSummary } from '@trm/domain/tasks/schemas';
+import { compact } from 'es-toolkit';
 import { memo, type ReactNode } from 'react';
 import { ListRow } from '../../../ui/list';
 import { formatInstant } from '../../../ui/locale';
 import { useNow } from '../../../ui/now';
 import { useMemberName } from '../../members/member-names';
+import { useRecord } from '../../sync/records';
 import { TaskTags } from '../TaskTags';
+
+/** Each variant omits what all rows of its list share: the assignee for `own`, the title for `copy`. */
+export type TaskRowVariant = 'full' | 'own' | 'copy';
 
 interface TaskRowProps {
   task: TaskSummary;
-  showsAssignee: boolean;
+  variant: TaskRowVariant;
   isOpen: boolean;
   /** Defined while several tasks are being selected. */
   isChecked?: boolean;
   onPress: (taskId: string) => void;
 }
 
-export const TaskRow = memo(function TaskRow({
-  task,
-  showsAssignee,
-  isOpen,
-  isChecked,
-  onPress,
-}: TaskRowProps): ReactNode {
+export const TaskRow = memo(function TaskRow({ task, variant, isOpen, isChecked, onPress }: TaskRowProps): ReactNode {
   const dueText = formatInstant(task.dueAt, useNow());
-  const assigneeName = useMemberName(task.assigneeId);
+  const site = useRecord('site', task.siteId);
+  const assigneeText = compact([site?.name, useMemberName(task.assigneeId)]).join(' · ');
+  const texts = {
+    full: { title: task.title, subtitle: `${assigneeText} · ${dueText}` },
+    own: { title: task.title, subtitle: compact([dueText, site?.name]).join(' · ') },
+    copy: { title: assigneeText, subtitle: dueText },
+  }[variant];
   return (
     <ListRow
-      title={task.title}
-      subtitle={showsAssignee ? `${assigneeName} · ${dueText}` : dueText}
+      {...texts}
       trailing={null}
       isOpen={isOpen}
       check={isChecked === undefined ? undefined : { role: 'checkbox', isChecked }}

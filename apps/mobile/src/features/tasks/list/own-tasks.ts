@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS } from '@trm/domain/durations';
 import { CACHE_RETENTION_MS } from '@trm/domain/sync/records';
+import { createTaskMatcher } from '@trm/domain/tasks/matching';
 import { taskSummarySchema, type Task, type TaskFilter, type TaskSummary } from '@trm/domain/tasks/schemas';
 import { FINISHED_STATUSES } from '@trm/domain/tasks/status';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -10,7 +11,6 @@ import { useNow } from '../../../ui/now';
 import { useIsOffline } from '../../sync/client';
 import { actorAtom, tableAtoms, useActor } from '../../sync/records';
 import { useServerList, type ServerList } from '../../sync/server-data';
-import { createTaskMatcher } from './filters';
 
 /** The task field that must be the signed-in member's id. */
 export type TaskParty = 'assigneeId' | 'creatorId';

@@ -13,33 +13,49 @@ const SECTION_ORDER: Record<TaskParty, SectionTitle[]> = {
   creatorId: ['Awaiting review', 'Overdue', 'Today', 'Tomorrow', 'Later', 'Finished'],
 };
 
-export type TaskListItem =
-  { type: 'heading'; id: SectionTitle; count: number } | { type: 'task'; id: string; task: TaskSummary };
+export type TaskListRow =
+  { type: 'task'; id: string; task: TaskSummary } | { type: 'group'; id: string; copy: TaskSummary };
+export type TaskListItem = TaskListRow | { type: 'heading'; id: SectionTitle; count: number };
+
+export function toTaskRow(task: TaskSummary): TaskListRow {
+  return { type: 'task', id: task.id, task };
+}
 
 function compareByDueTime(left: TaskSummary, right: TaskSummary): number {
   if (left.dueAt !== right.dueAt) return left.dueAt < right.dueAt ? -1 : 1;
   return left.id < right.id ? -1 : 1;
 }
 
-/** Sorts `tasks` under their headings, as one flat list for virtualisation. */
-export function buildListItems(tasks: readonly TaskSummary[], party: TaskParty, now: string): TaskListItem[] {
+function groupBySection(tasks: readonly TaskSummary[], now: string): Partial<Record<SectionTitle, TaskSummary[]>> {
   const endOfToday = endOfDay(now).toISOString();
   const endOfTomorrow = endOfDay(addDays(now, 1)).toISOString();
-  const tasksBySection: Partial<Record<SectionTitle, TaskSummary[]>> = groupBy(tasks, (task): SectionTitle => {
+  return groupBy(tasks, (task): SectionTitle => {
     if (isFinished(task)) return 'Finished';
     if (task.status === 'submitted') return 'Awaiting review';
     if (isOverdue(task, now)) return 'Overdue';
     if (task.dueAt <= endOfToday) return 'Today';
     return task.dueAt <= endOfTomorrow ? 'Tomorrow' : 'Later';
   });
+}
 
-  return SECTION_ORDER[party].flatMap((title): TaskListItem[] => {
-    const sectionTasks = tasksBySection[title]?.sort(compareByDueTime);
-    if (!sectionTasks) return [];
+/**
+ * Sorts `tasks` under their headings, as one flat list for virtualisation.
+ * Tasks that `toRow` maps to the same id share one row, in the first section that holds any of them.
+ */
+export function buildListItems(
+  tasks: readonly TaskSummary[],
+  party: TaskParty,
+  now: string,
+  toRow: (task: TaskSummary) => TaskListRow = toTaskRow,
+): TaskListItem[] {
+  const tasksBySection = groupBySection(tasks, now);
+  const itemsById = new Map<string, TaskListItem>();
+  for (const title of SECTION_ORDER[party]) {
+    const sectionTasks = tasksBySection[title]?.sort(compareByDueTime) ?? [];
     if (title === 'Finished') sectionTasks.reverse();
-    return [
-      { type: 'heading', id: title, count: sectionTasks.length },
-      ...sectionTasks.map((task): TaskListItem => ({ type: 'task', id: task.id, task })),
-    ];
-  });
+    const rows = sectionTasks.map(toRow).filter(({ id }) => !itemsById.has(id));
+    if (rows.length > 0) itemsById.set(title, { type: 'heading', id: title, count: rows.length });
+    for (const row of rows) itemsById.set(row.id, row);
+  }
+  return [...itemsById.values()];
 }
