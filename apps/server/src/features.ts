@@ -6,6 +6,7 @@ import { registerGroupRoutes } from './groups/routes';
 import { registerHistoryRoutes } from './history/routes';
 import type { RegisterRoutes } from './http/routing';
 import { registerImportRoutes } from './imports/routes';
+import { cleanupJob } from './jobs/cleanup';
 import type { Job } from './jobs/job';
 import { sendMailJob } from './mail/jobs';
 import { registerInviteRoutes } from './members/invite-routes';
@@ -44,4 +45,4 @@ export const ROUTES: RegisterRoutes[] = [
   registerChangeRoutes,
 ];
 
-export const JOBS: Job[] = [sendMailJob, ...REQUEST_JOBS, ...SCHEDULE_JOBS, ...NOTIFICATION_JOBS];
+export const JOBS: Job[] = [sendMailJob, cleanupJob, ...REQUEST_JOBS, ...SCHEDULE_JOBS, ...NOTIFICATION_JOBS];

@@ -9,6 +9,9 @@ import { StartupError, type Stoppable } from './process';
 import type { ExternalServices, Services } from './services';
 import type { Settings } from './settings';
 
+const DRAIN_TIMEOUT_MS = 25_000;
+const DRAIN_POLL_INTERVAL_MS = 100;
+
 export interface ServerOptions extends ExternalServices {
   /** The exported web app. Without it only the API is served. */
   webAppDirectory?: string;
@@ -30,6 +33,16 @@ async function listenOnPort(app: FastifyInstance, { HOST, PORT }: Settings): Pro
       cause,
     });
   }
+}
+
+/** Refuses new requests and waits for those in progress. */
+async function drainRequests(app: FastifyInstance): Promise<void> {
+  // A connection whose request ends during the drain would otherwise stay open for its whole keep-alive timeout.
+  const idleTimer = setInterval(() => app.server.closeIdleConnections(), DRAIN_POLL_INTERVAL_MS);
+  const deadlineTimer = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await app.close();
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
 }
 
 /** Migrates the database, then starts the API, the change feed and the job runner. */
@@ -58,7 +71,7 @@ export async function startServer({
     url,
     services,
     stop: async () => {
-      await Promise.all([app.close(), jobRunner.stop()]);
+      await Promise.all([drainRequests(app), jobRunner.stop()]);
       await changeBus.stop();
       await pool.end();
     },

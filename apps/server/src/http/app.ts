@@ -1,6 +1,8 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
+import { MINUTE_MS } from '@trm/domain/durations';
 import { toFieldErrors, ValidationError } from '@trm/domain/errors';
 import { VERSION_HEADER } from '@trm/domain/sync/changes';
 import Fastify, { type FastifyInstance } from 'fastify';
@@ -10,12 +12,17 @@ import type { Settings } from '../settings';
 import { registerAccessControl } from './access';
 import { LOG_SERIALIZERS } from './logging';
 import { registerOpenApi, registerOperationRoutes } from './operations';
-import { registerProblemHandler } from './problems';
+import { sendProblem } from './problems';
 import type { RegisterRoutes } from './routing';
+import { registerSecurityHeaders } from './security-headers';
 import { registerWebApp } from './web-app';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 const MAX_FRAME_BYTES = 4096;
+// Long enough for a photo on a poor connection.
+const REQUEST_TIMEOUT_MS = 5 * MINUTE_MS;
+// Snapshots and results are worth compressing. For one page of a list, it would cost more than the query.
+const MIN_COMPRESSED_BYTES = 64 * 1024;
 
 export interface LogStream {
   write: (line: string) => void;
@@ -30,6 +37,8 @@ interface AppOptions {
 export function createApp(settings: Settings, logStream: LogStream | undefined): FastifyInstance {
   return Fastify({
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: (error, request, reply) => void sendProblem(error, request, reply),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     logger: { level: settings.LOG_LEVEL, serializers: LOG_SERIALIZERS, stream: logStream },
   });
@@ -52,7 +61,7 @@ export async function configureApp(
   const { CORS_ORIGINS } = services.settings;
   app.decorate('services', services);
   registerSchemaCompilers(app);
-  registerProblemHandler(app);
+  app.setErrorHandler(sendProblem);
 
   if (CORS_ORIGINS.length > 0) {
     await app.register(cors, {
@@ -61,6 +70,8 @@ export async function configureApp(
       exposedHeaders: [VERSION_HEADER, 'content-disposition', 'retry-after'],
     });
   }
+  await registerSecurityHeaders(app);
+  await app.register(compress, { threshold: MIN_COMPRESSED_BYTES, globalDecompression: false });
   await app.register(rateLimit, { global: false });
   await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
   await registerOpenApi(app);

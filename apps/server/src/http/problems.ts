@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { ConflictError, ProblemError, type Problem } from '@trm/domain/errors';
 import { kebabCase } from 'es-toolkit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { isPostgresError } from '../db/database';
 
 function toProblemError(error: unknown): ProblemError {
@@ -30,10 +30,8 @@ export function toProblem(error: unknown): Problem {
   return { type: 'about:blank', title: STATUS_CODES[status] ?? 'Error', status, code, detail: message, errors };
 }
 
-export function registerProblemHandler(app: FastifyInstance): void {
-  app.setErrorHandler((error, request, reply) => {
-    const problem = toProblem(error);
-    if (problem.status >= 500) request.log.error({ err: error }, 'Request failed');
-    return reply.code(problem.status).type('application/problem+json').send(problem);
-  });
+export function sendProblem(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
+  const problem = toProblem(error);
+  if (problem.status >= 500) request.log.error({ err: error }, 'Request failed');
+  return reply.code(problem.status).type('application/problem+json').send(problem);
 }

@@ -1,9 +1,12 @@
 import { usePathname } from 'expo-router';
 import { atom, useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { Dialog } from '../../ui/Dialog';
 import { layoutStyles } from '../../ui/layout';
+import { ListRow } from '../../ui/list';
 import { CountBadge } from '../../ui/Tag';
 import { Text } from '../../ui/Text';
 import { CORNER_RADIUS, SPACE, useAppTheme } from '../../ui/theme';
@@ -12,17 +15,25 @@ import { DESTINATIONS, type Destination } from './destinations';
 import { openTopLevelScreen } from './navigation';
 import { createVisibleEntriesAtom } from './visibility';
 
+const MAX_BOTTOM_BAR_ITEMS = 5;
+
 const visibleDestinationsAtom = createVisibleEntriesAtom(DESTINATIONS);
 const zeroAtom = atom(0);
 
-interface NavigationItemProps {
-  destination: Destination;
+interface NavigationItemProps extends Pick<Destination, 'label' | 'icon' | 'countAtom'> {
   isCurrent: boolean;
   isRail: boolean;
+  onPress: () => void;
 }
 
-function NavigationItem({ destination, isCurrent, isRail }: NavigationItemProps): ReactNode {
-  const { path, label, icon: Icon, countAtom = zeroAtom } = destination;
+function NavigationItem({
+  label,
+  icon: Icon,
+  countAtom = zeroAtom,
+  isCurrent,
+  isRail,
+  onPress,
+}: NavigationItemProps): ReactNode {
   const { board } = useAppTheme();
   const count = useAtomValue(countAtom);
   return (
@@ -30,7 +41,7 @@ function NavigationItem({ destination, isCurrent, isRail }: NavigationItemProps)
       role="link"
       aria-label={count > 0 ? `${label}, ${count} new` : label}
       aria-current={isCurrent ? 'page' : undefined}
-      onPress={() => openTopLevelScreen(path)}
+      onPress={onPress}
       style={[styles.item, !isRail && layoutStyles.fill]}
     >
       <View style={[styles.icon, isCurrent && { backgroundColor: board.foreground }]}>
@@ -44,20 +55,59 @@ function NavigationItem({ destination, isCurrent, isRail }: NavigationItemProps)
   );
 }
 
+/** Holds the destinations that do not fit in the bottom bar. */
+function MoreItem({ destinations, isCurrent }: { destinations: Destination[]; isCurrent: boolean }): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  const openDestination = (path: string): void => {
+    setIsOpen(false);
+    openTopLevelScreen(path);
+  };
+  return (
+    <>
+      <NavigationItem
+        label="More"
+        icon={Ellipsis}
+        isCurrent={isCurrent}
+        isRail={false}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Dialog title="More" closeLabel="Close" onClose={() => setIsOpen(false)}>
+          <View>
+            {destinations.map(({ path, label, icon }) => (
+              <ListRow key={path} title={label} icon={icon} onPress={() => openDestination(path)} />
+            ))}
+          </View>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
 /** A rail on a tablet, a bottom bar on a phone. */
 export function NavigationBar({ isRail }: { isRail: boolean }): ReactNode {
   const { board } = useAppTheme();
   const pathname = usePathname();
   const destinations = useAtomValue(visibleDestinationsAtom);
   const currentPath = destinations.filter(({ path }) => pathname.startsWith(path)).at(-1)?.path;
-  const items = destinations.map((destination) => (
-    <NavigationItem
-      key={destination.path}
-      destination={destination}
-      isCurrent={destination.path === currentPath}
-      isRail={isRail}
-    />
-  ));
+  const shownCount = isRail || destinations.length <= MAX_BOTTOM_BAR_ITEMS ? Infinity : MAX_BOTTOM_BAR_ITEMS - 1;
+  const overflow = destinations.slice(shownCount);
+  const items = (
+    <>
+      {destinations.slice(0, shownCount).map(({ path, ...destination }) => (
+        <NavigationItem
+          key={path}
+          {...destination}
+          isCurrent={path === currentPath}
+          isRail={isRail}
+          onPress={() => openTopLevelScreen(path)}
+        />
+      ))}
+      {overflow.length > 0 && (
+        <MoreItem destinations={overflow} isCurrent={overflow.some(({ path }) => path === currentPath)} />
+      )}
+    </>
+  );
 
   return (
     <SafeAreaView

@@ -1,0 +1,30 @@
+import helmet from '@fastify/helmet';
+import type { FastifyInstance } from 'fastify';
+
+const SELF = "'self'";
+const NONE = "'none'";
+
+export async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
+  await app.register(helmet, {
+    // Other hosts under the operator's domain are not ours to pin to HTTPS.
+    strictTransportSecurity: { includeSubDomains: false },
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: [NONE],
+        scriptSrc: [SELF],
+        // React Native for Web creates its style sheets at run time.
+        styleSrc: [SELF, "'unsafe-inline'"],
+        // A picked photo or spreadsheet is read through a blob: or data: URL.
+        imgSrc: [SELF, 'blob:', 'data:'],
+        connectSrc: [SELF, 'blob:', 'data:'],
+        fontSrc: [SELF],
+        manifestSrc: [SELF],
+        workerSrc: [SELF],
+        baseUri: [NONE],
+        formAction: [NONE],
+        frameAncestors: [NONE],
+      },
+    },
+  });
+}
