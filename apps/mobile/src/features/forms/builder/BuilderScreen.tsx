@@ -14,6 +14,7 @@ import { layoutStyles, Row } from '../../../ui/layout';
 import { goBack, Screen } from '../../../ui/Screen';
 import { TextField } from '../../../ui/TextField';
 import { useAppTheme } from '../../../ui/theme';
+import { openTemplateResults } from '../../results/navigation';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { OnlineActionBar } from '../../sync/OnlineActionBar';
 import { useRecord } from '../../sync/records';
@@ -51,7 +52,14 @@ function Builder({ template }: { template: Template | undefined }): ReactNode {
       {(isSplit || !isPreviewing) && (
         <Screen
           title={template ? 'Edit template' : 'New template'}
-          headerActions={template && <ArchiveButton template={template} />}
+          headerActions={
+            template && (
+              <>
+                <Button variant="text" label="Results" onPress={() => openTemplateResults(template)} />
+                <ArchiveButton template={template} />
+              </>
+            )
+          }
           footer={
             <OnlineActionBar form={form} submitLabel="Save">
               {!isSplit && <Button label="Preview" onPress={() => setIsPreviewing(true)} />}

@@ -1,18 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import Archive from 'lucide-react-native/icons/archive';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
-import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../../ui/Button';
-import { ListRow } from '../../../ui/list';
-import { formatCount } from '../../../ui/locale';
+import { Button, FloatingButton } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states';
-import { Tag } from '../../../ui/Tag';
 import { sortedTemplatesAtom } from '../template-options';
+import { TemplateList } from './TemplateList';
 
 const NEW_TEMPLATE_ACTION = {
   label: 'New template',
@@ -21,7 +17,7 @@ const NEW_TEMPLATE_ACTION = {
 };
 
 export function TemplatesScreen(): ReactNode {
-  const templates = sortBy(useAtomValue(sortedTemplatesAtom), ['archived']);
+  const templates = useAtomValue(sortedTemplatesAtom);
   if (templates.length === 0) {
     return (
       <Screen title="Templates" layout="fill">
@@ -35,22 +31,12 @@ export function TemplatesScreen(): ReactNode {
     );
   }
   return (
-    <Screen title="Templates" layout="fill">
-      <FlashList
-        data={templates}
-        keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
-        renderItem={({ item: { id, name, fields, version, archived } }) => (
-          <ListRow
-            title={name}
-            subtitle={`${formatCount(fields.length, 'field')} · Version ${version}`}
-            icon={ListChecks}
-            trailing={archived ? <Tag label="Archived" icon={Archive} tone="neutral" /> : undefined}
-            onPress={() => router.push(`/settings/templates/${id}`)}
-          />
-        )}
-      />
+    <Screen
+      title="Templates"
+      layout="fill"
+      headerActions={<Button variant="text" label="Results" icon={Table} onPress={() => router.push('/results')} />}
+    >
+      <TemplateList templates={templates} onOpen={({ id }) => router.push(`/settings/templates/${id}`)} />
       <FloatingButton {...NEW_TEMPLATE_ACTION} />
     </Screen>
   );
