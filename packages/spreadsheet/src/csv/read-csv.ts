@@ -1,0 +1,42 @@
+import Papa from 'papaparse';
+import { SpreadsheetError } from '../errors';
+import type { SheetRow, Spreadsheet } from '../types';
+import { detectDelimiter } from './delimiter';
+import { decodeText } from './encodings';
+
+const OTHER_TEXT_FORMAT = /^\s*(?:%PDF-|\{\\rtf|<(?:\?xml|!doctype|html|table)|(?:\[\s*)?\{\s*")/i;
+const SEPARATOR_LINE = /^"?sep=([^"\n])"?[,;\t]*\n/i;
+const QUOTED_CELL_OR_LINE_END = /(?<=^|[,;\t|\r\n])((?:"[^"]*")+)|\r\n?/g;
+
+// Papa Parse accepts one kind of line end per file, but files that were joined or edited mix them.
+function normaliseLineEnds(text: string): string {
+  return text.replace(QUOTED_CELL_OR_LINE_END, (_match, quotedCell: string | undefined) => quotedCell ?? '\n');
+}
+
+function parseRows(text: string, delimiter: string, maxRowCount: number): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let row = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step: ({ data: cells, errors }, parser) => {
+      row++;
+      // After a quoting error the parser merges the following rows into one cell.
+      if (errors.length > 0) throw new SpreadsheetError('unbalanced-quotes', { row });
+      if (cells.some((cell) => cell.trim())) rows.push({ row, cells });
+      if (rows.length >= maxRowCount) parser.abort();
+    },
+  });
+  return rows;
+}
+
+export function readCsv(bytes: Uint8Array, encoding: string | undefined, maxRowCount: number): Spreadsheet {
+  const { text: decodedText, encodingSamples } = decodeText(bytes, encoding);
+  if (decodedText.includes('\0') || OTHER_TEXT_FORMAT.test(decodedText)) {
+    throw new SpreadsheetError('not-a-spreadsheet');
+  }
+  const text = normaliseLineEnds(decodedText);
+  const delimiter = SEPARATOR_LINE.exec(text)?.[1] ?? detectDelimiter(text);
+  const rows = parseRows(text.replace(SEPARATOR_LINE, ''), delimiter, maxRowCount);
+  return { sheets: [{ name: 'Sheet1', isHidden: false, rows }], encodingSamples };
+}
