@@ -9,6 +9,7 @@ export type MappedField = (typeof MAPPED_FIELDS)[number];
 export const DATE_ORDERS = ['dmy', 'mdy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
+export const DEFAULT_DUE_DATE = 'tomorrow 17:00';
 export const MAX_ASSIGNEE_TEXT_LENGTH = 400;
 
 const patternSchema = createTextSchema(MAX_DESCRIPTION_LENGTH).describe(
@@ -21,7 +22,7 @@ export const mappingSchema = z.object({
     .default({})
     .describe('The header of each field’s column'),
   defaults: z
-    .object({
+    .strictObject({
       title: patternSchema,
       description: patternSchema,
       assignee: createTextSchema(MAX_ASSIGNEE_TEXT_LENGTH).describe('A member’s id, e-mail address or name, or a site'),
@@ -42,7 +43,7 @@ export const mappingSchema = z.object({
 });
 export type Mapping = z.infer<typeof mappingSchema>;
 
-export const mappingNameSchema = createRequiredTextSchema(120, 'Enter a name');
+const mappingNameSchema = createRequiredTextSchema(120, 'Enter a name');
 
 export const savedMappingInputSchema = mappingSchema.extend({ id: idSchema.optional(), name: mappingNameSchema });
 export type SavedMappingInput = z.infer<typeof savedMappingInputSchema>;

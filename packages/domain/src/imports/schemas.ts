@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { createRequiredTextSchema, createTextSchema, hasDuplicates, idSchema, instantSchema } from '../primitives';
 import { PRIORITIES, TASK_STATUSES } from '../tasks/schemas';
-import { IMPORT_CHUNK_SIZE, MAX_HEADER_LENGTH, MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from './limits';
+import {
+  IMPORT_CHUNK_SIZE,
+  MAX_HEADER_LENGTH,
+  MAX_IMPORT_COLUMNS,
+  MAX_SOURCE_ROWS,
+  TOO_MANY_ROWS_MESSAGE,
+} from './limits';
 import { mappingSchema } from './mapping';
 
 // PostgreSQL stores neither NUL nor lone surrogates. One in a cell must not refuse the other rows.
@@ -20,7 +26,7 @@ const sourceTableSchema = z.object({
     .refine((headers) => headers.some(Boolean), 'A header row that names the columns is required'),
   rows: z
     .array(sourceRowSchema)
-    .max(MAX_IMPORT_ROWS, 'One import takes at most 1,000 rows. Split the file.')
+    .max(MAX_SOURCE_ROWS, TOO_MANY_ROWS_MESSAGE)
     .refine((rows) => !hasDuplicates(rows.map(({ row }) => row)), 'Each row needs its own row number'),
 });
 export type SourceTable = z.infer<typeof sourceTableSchema>;
@@ -28,11 +34,16 @@ export type SourceTable = z.infer<typeof sourceTableSchema>;
 export const importSourceSchema = sourceTableSchema.extend({ mapping: mappingSchema });
 export type ImportSource = z.infer<typeof importSourceSchema>;
 
+export const previewInputSchema = importSourceSchema.extend({
+  skipDuplicates: z.boolean().default(false).describe('Skip the rows that an earlier import made tasks of'),
+});
+export type PreviewInput = z.infer<typeof previewInputSchema>;
+
 export const generationOptionsSchema = z.object({
   chunkLimit: z.int().min(1).optional().describe(`Stop after this many chunks of ${IMPORT_CHUNK_SIZE} tasks`),
 });
 
-export const createImportSchema = importSourceSchema.extend({
+export const createImportSchema = previewInputSchema.extend({
   ...generationOptionsSchema.shape,
   id: idSchema.optional(),
   fileName: createRequiredTextSchema(255, 'Enter the file’s name'),
@@ -70,7 +81,7 @@ const errorRowSchema = z.object({
 export type ErrorRow = z.infer<typeof errorRowSchema>;
 export type RowErrorCode = ErrorRow['code'];
 
-const skippedRowSchema = z.object({ row: z.int(), kind: z.enum(['blank', 'header', 'totals']) });
+const skippedRowSchema = z.object({ row: z.int(), kind: z.enum(['blank', 'header', 'totals', 'duplicate']) });
 export type SkippedRow = z.infer<typeof skippedRowSchema>;
 
 const importPlanSchema = z.object({
@@ -86,23 +97,28 @@ const dateOrderQuestionSchema = z.object({
 });
 export type DateOrderQuestion = z.infer<typeof dateOrderQuestionSchema>;
 
-const earlierBatchSchema = z.object({
+const batchSummarySchema = z.object({
   id: idSchema,
   creatorId: idSchema,
   fileName: z.string(),
   createdAt: instantSchema,
 });
-export type EarlierBatch = z.infer<typeof earlierBatchSchema>;
+
+const duplicatesSchema = z.object({
+  rows: z.array(z.int()).describe('The rows that already made a task that is not cancelled'),
+  batch: batchSummarySchema.describe('The latest import of any of them'),
+});
+export type Duplicates = z.infer<typeof duplicatesSchema>;
 
 const importPreviewSchema = importPlanSchema.extend({
-  duplicateOf: earlierBatchSchema.nullable().describe('The latest batch with the same rows and an uncancelled task'),
+  duplicates: duplicatesSchema.nullable(),
 });
 export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
 export const previewResponseSchema = z.union([importPreviewSchema, dateOrderQuestionSchema]);
 export type PreviewResponse = z.infer<typeof previewResponseSchema>;
 
-export const importBatchSchema = earlierBatchSchema.extend({
+export const importBatchSchema = batchSummarySchema.extend({
   orgId: idSchema,
   mappingId: idSchema.nullable(),
   rowCount: z.int().describe('Data rows, without the skipped ones'),
