@@ -12,7 +12,7 @@ declare module '../db/tables' {
       fileName: string;
       mappingId: string | null;
       headers: JsonColumn<string[]>;
-      /** A hash of the source rows, to recognise a repeated import. */
+      /** A hash of the headers and the mapping, to detect an id reused for a different import. */
       fingerprint: string;
       createdAt: string;
     };
@@ -23,6 +23,8 @@ declare module '../db/tables' {
       row: number;
       cells: JsonColumn<string[]>;
       plannedTask: JsonColumn<PlannedTask | null>;
+      /** A hash of a planned row's cells, to recognise it in a later import. */
+      fingerprint: string | null;
       taskId: string | null;
       errorCode: RowErrorCode | null;
       errorReason: string | null;

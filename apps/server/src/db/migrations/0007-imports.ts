@@ -23,7 +23,6 @@ export default `
   );
   create index on import_batches (org_id, created_at, id);
   create index on import_batches (org_id, creator_id, created_at, id);
-  create index on import_batches (org_id, fingerprint);
   create index on import_batches (org_id, mapping_id) where mapping_id is not null;
 
   -- A row with neither task_id nor error_code is pending: its planned_task has not been generated yet.
@@ -33,6 +32,7 @@ export default `
     "row" integer not null,
     cells jsonb not null,
     planned_task jsonb,
+    fingerprint text collate "C",
     task_id uuid,
     error_code text,
     error_reason text,
@@ -40,4 +40,5 @@ export default `
     foreign key (org_id, batch_id) references import_batches,
     foreign key (org_id, task_id) references tasks
   );
+  create index on import_rows (org_id, fingerprint, task_id) where task_id is not null;
 `;

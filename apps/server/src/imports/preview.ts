@@ -1,0 +1,36 @@
+import { planImport } from '@trm/domain/imports/plan';
+import type { PreviewInput, PreviewResponse, SkippedRow } from '@trm/domain/imports/schemas';
+import type { ReadContext } from '../db/selection';
+import { selectTemplates } from '../forms/queries';
+import { selectMembers } from '../members/queries';
+import { getOrganisation } from '../organisations/queries';
+import { selectSites } from '../sites/queries';
+import { findDuplicates } from './duplicates';
+
+/** Plans `input` against the organisation as it is now. Generation stores exactly this result. */
+export async function previewImport(context: ReadContext, input: PreviewInput): Promise<PreviewResponse> {
+  const { db, actor, now } = context;
+  const plan = planImport(input, {
+    timezone: (await getOrganisation(db, actor.orgId)).timezone,
+    members: await selectMembers(db, actor.orgId).execute(),
+    sites: await selectSites(db, actor.orgId).execute(),
+    templates: await selectTemplates(db, actor.orgId).execute(),
+    now,
+  });
+  if ('question' in plan) return plan;
+
+  const plannedRows = new Set(plan.tasks.map(({ row }) => row));
+  const duplicates = await findDuplicates(
+    context,
+    input.rows.filter(({ row }) => plannedRows.has(row)),
+  );
+  if (!duplicates || !input.skipDuplicates) return { ...plan, duplicates };
+
+  const duplicateRows = new Set(duplicates.rows);
+  return {
+    tasks: plan.tasks.filter(({ row }) => !duplicateRows.has(row)),
+    errorRows: plan.errorRows,
+    skippedRows: [...plan.skippedRows, ...duplicates.rows.map((row): SkippedRow => ({ row, kind: 'duplicate' }))],
+    duplicates,
+  };
+}
