@@ -11,6 +11,10 @@ export type NotificationLink = z.infer<typeof notificationLinkSchema>;
 
 const TARGET_KEYS = notificationTargetSchema.keyof().options;
 
+export function getTargetId({ taskId, requestId, scheduleId, batchId }: NotificationTarget): string | undefined {
+  return taskId ?? requestId ?? scheduleId ?? batchId;
+}
+
 /** Returns the app's route for `target`. */
 export function getTargetPath({ taskId, requestId, scheduleId, batchId }: NotificationTarget): string {
   if (taskId) return `/tasks/${taskId}`;
