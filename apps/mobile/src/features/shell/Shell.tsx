@@ -5,6 +5,9 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useBreakpoint } from '../../ui/breakpoints';
 import { layoutStyles } from '../../ui/layout';
 import { useAppTheme } from '../../ui/theme';
+import { QueueBreadcrumbs } from '../monitoring/QueueBreadcrumbs';
+import { NotificationEffects } from '../notifications/NotificationEffects';
+import { PermissionPrompt } from '../notifications/PermissionPrompt';
 import { SyncStatusBar } from '../sync/SyncStatusBar';
 import { NavigationBar } from './NavigationBar';
 
@@ -16,8 +19,11 @@ export function Shell(): ReactNode {
       <NavigationBar isRail={hasRail} />
       <SafeAreaView role="main" edges={['top', 'right', hasRail ? 'bottom' : 'left']} style={layoutStyles.fill}>
         <SyncStatusBar />
+        <PermissionPrompt />
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
       </SafeAreaView>
+      <NotificationEffects />
+      <QueueBreadcrumbs />
     </View>
   );
 }

@@ -1,0 +1,33 @@
+import type { Notification } from '@trm/domain/notifications/schemas';
+import BellDot from 'lucide-react-native/icons/bell-dot';
+import type { ReactNode } from 'react';
+import { ListRow } from '../../ui/list';
+import { formatInstant } from '../../ui/locale';
+import { useNow } from '../../ui/now';
+import { Tag } from '../../ui/Tag';
+import { Text } from '../../ui/Text';
+import { KIND_PRESENTATIONS } from './kinds';
+
+interface NotificationRowProps {
+  notification: Notification;
+  isUnread: boolean;
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+export function NotificationRow({ notification, isUnread, ...rowProps }: NotificationRowProps): ReactNode {
+  const { title, body, data, createdAt } = notification;
+  return (
+    <ListRow
+      {...rowProps}
+      title={title}
+      subtitle={body}
+      icon={KIND_PRESENTATIONS[data.kind].icon}
+      trailing={isUnread && <Tag label="Unread" icon={BellDot} tone="info" />}
+    >
+      <Text variant="bodySmall" tone="faint">
+        {formatInstant(createdAt, useNow())}
+      </Text>
+    </ListRow>
+  );
+}
