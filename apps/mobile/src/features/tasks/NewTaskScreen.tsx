@@ -1,23 +1,31 @@
-import { parseInput } from '@trm/domain/errors';
-import { createdTaskGroupSchema, createTaskGroupSchema, type CreateTaskGroupInput } from '@trm/domain/groups/schemas';
+import { isSentToMany } from '@trm/domain/schedules/task-draft';
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
 import { router } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { Banner } from '../../ui/Banner';
+import { RadioField } from '../../ui/choices';
 import { DateTimeField } from '../../ui/date-fields';
 import { DiscardGuard } from '../../ui/DiscardGuard';
-import { FormError, SubmitButton, useInputForm } from '../../ui/input-form';
+import { FormError, SubmitButton, useInputForm, type InputForm } from '../../ui/input-form';
 import { ActionBar, Screen } from '../../ui/Screen';
-import { useSyncClient } from '../sync/client';
-import { useOnlineWrite } from '../sync/server-data';
+import { createInitialTiming } from '../schedules/schedule-values';
+import { TimingFields } from '../schedules/TimingFields';
+import { useIsOffline } from '../sync/client';
+import { useOrganisation } from '../sync/records';
 import { AudienceField } from './AudienceField';
 import { AutoAcceptField, DescriptionField, PriorityField, TemplateField, TitleField } from './content-fields';
-import { getTaskHref } from './TaskScreen';
+import { useSaveNewTask, type NewTaskValues } from './use-save-new-task';
 
 const DEFAULT_DUE_HOUR = 17;
+const REPEAT_OPTIONS = [
+  { value: false, label: 'One-off' },
+  { value: true, label: 'Recurring' },
+];
 
-function createInitialValues(): CreateTaskGroupInput {
+function createInitialValues(isRecurring: boolean, timezone: string): NewTaskValues {
   return {
     title: '',
     description: '',
@@ -26,59 +34,54 @@ function createInitialValues(): CreateTaskGroupInput {
     priority: 'normal',
     templateId: null,
     autoAccept: false,
+    isRecurring,
+    ...createInitialTiming(timezone),
   };
 }
 
-/** Returns a function that saves a one-off task and resolves to the route that shows it. */
-function useSaveTask(): (values: CreateTaskGroupInput, idempotencyKey: string) => Promise<string> {
-  const client = useSyncClient();
-  const writeOnline = useOnlineWrite();
-  return async (values, idempotencyKey) => {
-    const body = parseInput(createTaskGroupSchema, values);
-    const { audience, ...content } = body;
-    const [assigneeId, ...otherIds] = audience.type === 'members' ? audience.memberIds : [];
-    if (assigneeId && otherIds.length === 0) {
-      // The key doubles as the task's id, so that a double tap cannot create two tasks.
-      client.dispatch(
-        { kind: 'task', recordId: idempotencyKey, action: { ...content, type: 'create', assigneeId } },
-        { title: content.title },
-      );
-      return getTaskHref(idempotencyKey);
-    }
-    const group = await writeOnline({
-      method: 'POST',
-      path: '/taskGroups',
-      body,
-      idempotencyKey,
-      schema: createdTaskGroupSchema,
-    });
-    return `/groups/${group.id}`;
-  };
+/** Says why `values` cannot be saved offline, or returns null if they can be queued. */
+function getOfflineMessage({ isRecurring, audience }: NewTaskValues): string | null {
+  if (isRecurring) return 'A recurring task needs a connection. Save it when you’re back online.';
+  return isSentToMany(audience)
+    ? 'Sending to several people needs a connection. A task for one person can be saved now.'
+    : null;
 }
 
-export function NewTaskScreen(): ReactNode {
-  const form = useInputForm({
-    initialValues: createInitialValues(),
-    onSubmit: useSaveTask(),
-    onSuccess: (href) => router.replace(href),
-  });
+function SaveBar({ form }: { form: InputForm<NewTaskValues> }): ReactNode {
+  const message = useIsOffline() ? getOfflineMessage(form.values) : null;
   return (
-    <Screen
-      title="New task"
-      footer={
-        <ActionBar notice={<FormError form={form} />}>
-          <SubmitButton form={form} label="Save" />
-        </ActionBar>
+    <ActionBar
+      notice={
+        message === null ? <FormError form={form} /> : <Banner tone="neutral" icon={CloudOff} message={message} />
       }
     >
+      <SubmitButton form={form} label="Save" disabled={message !== null} />
+    </ActionBar>
+  );
+}
+
+export function NewTaskScreen({ isInitiallyRecurring = false }: { isInitiallyRecurring?: boolean }): ReactNode {
+  const form = useInputForm({
+    initialValues: createInitialValues(isInitiallyRecurring, useOrganisation().timezone),
+    onSubmit: useSaveNewTask(),
+    onSuccess: (href) => router.replace(href),
+  });
+  const { isRecurring } = form.values;
+  return (
+    <Screen title={isRecurring ? 'New recurring task' : 'New task'} footer={<SaveBar form={form} />}>
       <TitleField {...form.bindField('title')} />
       <DescriptionField {...form.bindField('description')} />
-      <AudienceField {...form.bindField('audience')} />
-      <DateTimeField {...form.bindField('dueAt')} label="Due" />
+      <AudienceField {...form.bindField('audience')} dueAt={isRecurring ? undefined : form.values.dueAt} />
+      <RadioField {...form.bindField('isRecurring')} label="Repeat" options={REPEAT_OPTIONS} />
+      {isRecurring ? <TimingFields form={form} /> : <DateTimeField {...form.bindField('dueAt')} label="Due" />}
       <PriorityField {...form.bindField('priority')} />
       <TemplateField {...form.bindField('templateId')} />
       <AutoAcceptField {...form.bindField('autoAccept')} />
       <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </Screen>
   );
+}
+
+export function NewScheduleScreen(): ReactNode {
+  return <NewTaskScreen isInitiallyRecurring />;
 }

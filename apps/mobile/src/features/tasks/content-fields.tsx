@@ -7,6 +7,7 @@ import type { FieldBinding } from '../../ui/input-form';
 import { SelectField } from '../../ui/SelectField';
 import { TextField } from '../../ui/TextField';
 import { templateOptionsAtom } from '../forms/template-options';
+import { useRecord } from '../sync/records';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((priority) => ({ value: priority, label: capitalize(priority) }));
 
@@ -24,6 +25,9 @@ export function PriorityField(props: FieldBinding<Priority>): ReactNode {
 
 export function TemplateField(props: FieldBinding<string | null>): ReactNode {
   const options = [{ value: null, label: 'No form' }, ...useAtomValue(templateOptionsAtom)];
+  // A schedule keeps its template after that is archived.
+  const template = useRecord('template', props.value);
+  if (template?.archived) options.push({ value: template.id, label: `${template.name} (archived)` });
   return <SelectField<string | null> {...props} label="Form template" options={options} />;
 }
 

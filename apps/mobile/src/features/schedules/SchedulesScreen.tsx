@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import { scheduleSchema, type Schedule } from '@trm/domain/schedules/schemas';
+import { getAudience } from '@trm/domain/schedules/task-draft';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { useState, type ReactNode } from 'react';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/Button';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/list';
+import { ListDetail, type ListSelection } from '../../ui/ListDetail';
+import { formatInstant } from '../../ui/locale';
+import { useNow } from '../../ui/now';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { Text } from '../../ui/Text';
+import { usePermission } from '../sync/records';
+import { useServerList } from '../sync/server-data';
+import { ServerListFooter } from '../sync/ServerListFooter';
+import { getSchedulePath } from './schedule-data';
+import { describeRecurrence, useAudienceText } from './schedule-text';
+import { ScheduleDetail } from './ScheduleDetail';
+import { ScheduleStatusTag } from './ScheduleStatusTag';
+
+const DETAIL_PLACEHOLDER = (
+  <EmptyState icon={Repeat} title="Recurring work" message="Choose a schedule to see its next runs and its tasks." />
+);
+
+function ScheduleRow({ schedule, openId, onOpen }: ListSelection & { schedule: Schedule }): ReactNode {
+  const now = useNow();
+  const audienceText = useAudienceText(getAudience(schedule.taskDraft));
+  return (
+    <ListRow
+      title={schedule.taskDraft.title}
+      subtitle={`${describeRecurrence(schedule)} · ${audienceText}`}
+      isOpen={schedule.id === openId}
+      onPress={() => onOpen(schedule.id)}
+    >
+      <Row wrap>
+        <ScheduleStatusTag schedule={schedule} />
+        {!schedule.paused && schedule.nextRunAt !== null && (
+          <Text variant="bodySmall" tone="faint">{`Next: ${formatInstant(schedule.nextRunAt, now)}`}</Text>
+        )}
+      </Row>
+    </ListRow>
+  );
+}
+
+function ScheduleList(selection: ListSelection): ReactNode {
+  const schedules = useServerList({ path: '/schedules', schema: scheduleSchema });
+  const canCreate = usePermission('createTasks');
+  const isEmpty = schedules.items.length === 0 && !schedules.isLoading && !schedules.error;
+  return (
+    <>
+      {isEmpty ? (
+        <EmptyState
+          icon={Repeat}
+          title="No schedules yet"
+          message="A schedule hands out a task by itself every day, week or month."
+        />
+      ) : (
+        <FlashList
+          data={schedules.items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ScheduleRow schedule={item} {...selection} />}
+          onEndReached={schedules.loadMore}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+          ListFooterComponent={<ServerListFooter list={schedules} />}
+        />
+      )}
+      {canCreate && <FloatingButton label="New schedule" icon={Plus} onPress={() => router.push('/schedules/new')} />}
+    </>
+  );
+}
+
+function SchedulePane({ scheduleId }: { scheduleId: string }): ReactNode {
+  const [isDeleted, setIsDeleted] = useState(false);
+  if (isDeleted) return DETAIL_PLACEHOLDER;
+  return <ScheduleDetail scheduleId={scheduleId} onBack={null} onDeleted={() => setIsDeleted(true)} />;
+}
+
+export function SchedulesScreen(): ReactNode {
+  return (
+    <Screen title="Schedules" layout="fill" onBack={null}>
+      <ListDetail
+        getDetailHref={getSchedulePath}
+        renderList={(selection) => <ScheduleList {...selection} />}
+        renderDetail={(scheduleId) => <SchedulePane scheduleId={scheduleId} />}
+        placeholder={DETAIL_PLACEHOLDER}
+      />
+    </Screen>
+  );
+}
