@@ -22,8 +22,8 @@ async function addField(page, typeLabel: string, label: string) {
   await fillField(page, 'Label', label);
 }
 
-async function getSavedFields(shop) {
-  return (await shop.manager.get('/templates')).body.items[0]?.fields;
+async function getSavedFields(shop, templateName: string) {
+  return (await shop.manager.get('/templates')).body.items.find(({ name }) => name === templateName).fields;
 }
 
 test('a template with every field type is built, previewed and saved', async ({ shop, openApp }) => {
@@ -45,7 +45,7 @@ test('a template with every field type is built, previewed and saved', async ({ 
   await pressButton(page, 'Save');
   await expect(getRow(page, 'Delivery')).toContainText('7 fields');
   await checkScreen(page, 'templates');
-  expect((await getSavedFields(shop)).slice(-2)).toMatchObject([
+  expect((await getSavedFields(shop, 'Delivery')).slice(-2)).toMatchObject([
     { type: 'multi_choice', options: ['Good', 'Damaged'] },
     { type: 'number', label: 'Crates', mandatory: true, min: 0, max: null },
   ]);

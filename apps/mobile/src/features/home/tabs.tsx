@@ -1,7 +1,12 @@
 import { hasPermission } from '@trm/domain/members/permissions';
+import { isPending } from '@trm/domain/requests/transitions';
 import { isActive, isFinished } from '@trm/domain/tasks/status';
 import { atom, type Atom } from 'jotai';
 import type { ReactNode } from 'react';
+import { ownRequestsAtoms } from '../requests/list/own-requests';
+import { OwnRequestList } from '../requests/list/OwnRequestList';
+import { RequestPane } from '../requests/list/RequestPane';
+import { createPermissionAtom } from '../shell/visibility';
 import { actorAtom } from '../sync/records';
 import { ownTasksAtoms } from '../tasks/list/own-tasks';
 import { TaskPane } from '../tasks/list/TaskPane';
@@ -15,7 +20,7 @@ export interface HomeTab {
   content: ReactNode;
 }
 
-// A tab also stays while it has records, so that a change of role hides no work.
+// A task tab also stays while it has records, so that a change of role hides no work.
 export const HOME_TABS: HomeTab[] = [
   {
     id: 'tasks',
@@ -34,5 +39,18 @@ export const HOME_TABS: HomeTab[] = [
     ),
     countAtom: atom((get) => get(ownTasksAtoms.creatorId).filter((task) => !isFinished(task)).length),
     content: <TaskPane party="creatorId" />,
+  },
+  {
+    id: 'requests',
+    label: 'Requests',
+    countAtom: atom((get) => get(ownRequestsAtoms.requesterId).filter(isPending).length),
+    content: <RequestPane renderList={(selection) => <OwnRequestList party="requesterId" {...selection} />} />,
+  },
+  {
+    id: 'approvals',
+    label: 'Approvals',
+    isVisibleAtom: createPermissionAtom('decideRequests'),
+    countAtom: atom((get) => get(ownRequestsAtoms.approverId).filter(isPending).length),
+    content: <RequestPane renderList={(selection) => <OwnRequestList party="approverId" {...selection} />} />,
   },
 ];

@@ -1,7 +1,9 @@
 import { describeDateRange, getDateRange, type DateRange } from '@trm/domain/requests/date-ranges';
 import type { RequestTerms } from '@trm/domain/requests/schemas';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import { compact, memoize } from 'es-toolkit';
-import { formatCalendarDate, LOCALE } from '../../ui/locale';
+import { formatCalendarDate, formatCount, LOCALE } from '../../ui/locale';
 import { useRecord } from '../sync/records';
 
 // Two places in every currency, so that an amount is never shown rounded.
@@ -19,10 +21,15 @@ export function formatDateRange(range: DateRange): string {
   return describeDateRange(range, formatCalendarDate);
 }
 
-/** The amount and the dates, where `terms` has them. */
-export function formatTerms(terms: RequestTerms, currency: string): string[] {
+export function formatDayCount({ startDate, endDate }: DateRange): string {
+  return formatCount(differenceInCalendarDays(parseISO(endDate), parseISO(startDate)) + 1, 'day');
+}
+
+/** Such as "Petty cash · £12.50" or "Leave · 3 days". */
+export function formatRequestTitle(typeName: string, terms: RequestTerms & { currency: string }): string {
   const dateRange = getDateRange(terms);
-  return compact([terms.amount && formatAmount(terms.amount, currency), dateRange && formatDateRange(dateRange)]);
+  const amountText = terms.amount && formatAmount(terms.amount, terms.currency);
+  return compact([typeName, amountText, dateRange && formatDayCount(dateRange)]).join(' · ');
 }
 
 export function useTypeName(typeId: string): string {

@@ -1,0 +1,1 @@
+export { AllRequestsScreen as default } from '../../../features/requests/list/AllRequestsScreen';

@@ -1,0 +1,39 @@
+import type { RequestStatus, RequestSummary } from '@trm/domain/requests/schemas';
+import { isPending } from '@trm/domain/requests/transitions';
+import { capitalize } from 'es-toolkit';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import User from 'lucide-react-native/icons/user';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { Row } from '../../ui/layout';
+import { Tag, type TagProps } from '../../ui/Tag';
+import { useMemberName } from '../members/member-names';
+import { DeliveryTag } from '../sync/delivery';
+import { useActor } from '../sync/records';
+
+const STATUS_APPEARANCE: Record<RequestStatus, Omit<TagProps, 'label'>> = {
+  pending: { icon: Hourglass, tone: 'info' },
+  approved: { icon: CircleCheck, tone: 'success' },
+  rejected: { icon: CircleX, tone: 'danger' },
+  withdrawn: { icon: Undo2, tone: 'neutral' },
+};
+
+function ApproverTag({ approverId }: Pick<RequestSummary, 'approverId'>): ReactNode {
+  const actor = useActor();
+  const approverName = useMemberName(approverId);
+  if (approverId === null) return <Tag label="No approver" icon={UserX} tone="warning" />;
+  return <Tag label={`Waiting for ${approverId === actor.id ? 'you' : approverName}`} icon={User} tone="neutral" />;
+}
+
+export function RequestTags({ request }: { request: RequestSummary }): ReactNode {
+  return (
+    <Row wrap gap="xs">
+      <Tag label={capitalize(request.status)} {...STATUS_APPEARANCE[request.status]} />
+      {isPending(request) && <ApproverTag approverId={request.approverId} />}
+      <DeliveryTag recordId={request.id} />
+    </Row>
+  );
+}

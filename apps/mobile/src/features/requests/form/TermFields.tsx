@@ -1,0 +1,67 @@
+import { getDateRange } from '@trm/domain/requests/date-ranges';
+import type { RequestType } from '@trm/domain/requests/request-types';
+import { validateTerms } from '@trm/domain/requests/terms';
+import type { ReactNode } from 'react';
+import { DateField } from '../../../ui/date-fields';
+import { useScrollToFirstError } from '../../../ui/field-errors';
+import { Column, layoutStyles, Row } from '../../../ui/layout';
+import { DECIMAL_SEPARATOR } from '../../../ui/locale';
+import { NumberField } from '../../../ui/TextField';
+import { useOrganisation } from '../../sync/records';
+import { formatDayCount } from '../request-text';
+import { toTerms, type TermInputs } from './term-inputs';
+
+interface TermFieldsProps {
+  requestType: RequestType;
+  inputs: TermInputs;
+  /** How often Submit has been blocked. Errors show from the first time. */
+  blockedCount: number;
+  onChange: (inputs: TermInputs) => void;
+}
+
+export function TermFields({ requestType, inputs, blockedCount, onChange }: TermFieldsProps): ReactNode {
+  const { currency } = useOrganisation();
+  useScrollToFirstError(blockedCount);
+  const terms = toTerms(inputs, requestType);
+  const errors = validateTerms(requestType, terms);
+  const shownErrors = blockedCount > 0 ? errors : {};
+  const dateRange = getDateRange(terms);
+
+  return (
+    <>
+      {requestType.hasAmount && (
+        <NumberField
+          label={`Amount (${currency})`}
+          placeholder={`0${DECIMAL_SEPARATOR}00`}
+          isRequired
+          value={inputs.amount}
+          error={shownErrors.amount}
+          onChange={(amount) => onChange({ ...inputs, amount })}
+        />
+      )}
+      {requestType.hasDateRange && (
+        <Row gap="md" style={layoutStyles.alignTop}>
+          <Column fill>
+            <DateField
+              label="Start date"
+              isRequired
+              value={inputs.startDate}
+              error={shownErrors.startDate}
+              onChange={(startDate) => onChange({ ...inputs, startDate, endDate: inputs.endDate || startDate })}
+            />
+          </Column>
+          <Column fill>
+            <DateField
+              label="End date"
+              isRequired
+              hint={dateRange && !errors.endDate ? formatDayCount(dateRange) : undefined}
+              value={inputs.endDate}
+              error={dateRange ? errors.endDate : shownErrors.endDate}
+              onChange={(endDate) => onChange({ ...inputs, endDate })}
+            />
+          </Column>
+        </Row>
+      )}
+    </>
+  );
+}

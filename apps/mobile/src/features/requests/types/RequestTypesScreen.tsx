@@ -1,0 +1,44 @@
+import { FlashList } from '@shopify/flash-list';
+import type { RequestType } from '@trm/domain/requests/request-types';
+import { isEligibleApprover } from '@trm/domain/requests/routing';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import Archive from 'lucide-react-native/icons/archive';
+import Plus from 'lucide-react-native/icons/plus';
+import Stamp from 'lucide-react-native/icons/stamp';
+import type { ReactNode } from 'react';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../../ui/Button';
+import { ListRow } from '../../../ui/list';
+import { Screen } from '../../../ui/Screen';
+import { Tag } from '../../../ui/Tag';
+import { useTable } from '../../sync/records';
+
+function RequestTypeRow({ requestType: { id, name, approverIds, archived } }: { requestType: RequestType }): ReactNode {
+  const members = useTable('member');
+  const approvers = approverIds.flatMap((approverId) => members.get(approverId) ?? []).filter(isEligibleApprover);
+  return (
+    <ListRow
+      title={name}
+      subtitle={`Goes to ${approvers.map((approver) => approver.name).join(', else ') || 'an admin'}`}
+      icon={Stamp}
+      trailing={archived ? <Tag label="Archived" icon={Archive} tone="neutral" /> : undefined}
+      onPress={() => router.push(`/settings/request-types/${id}`)}
+    />
+  );
+}
+
+/** Never empty: an organisation starts with three types, and none can be deleted. */
+export function RequestTypesScreen(): ReactNode {
+  return (
+    <Screen title="Request types" layout="fill">
+      <FlashList
+        data={useAtomValue(sortedRequestTypesAtom)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <RequestTypeRow requestType={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+      />
+      <FloatingButton label="New request type" icon={Plus} onPress={() => router.push('/settings/request-types/new')} />
+    </Screen>
+  );
+}
