@@ -76,7 +76,11 @@ test('acceptance check 11: leave that ends before it starts cannot be submitted'
   await expect.poll(() => listRequests(ana)).toMatchObject([{ startDate, endDate: startDate }]);
 });
 
-test('an approver sees who else is off and what falls due, and rejects with a comment', async ({ shop, ana, openApp }) => {
+test('an approver sees who else is off and what falls due, and rejects with a comment', async ({
+  shop,
+  ana,
+  openApp,
+}) => {
   await createApprovedLeave(shop, await shop.addMember('Ben'), '2140-03-07', '2140-03-09');
   await shop.createTask(ana, { dueAt: '2140-03-06T12:00:00Z' });
   await requireSuccess(postLeave(ana, '2140-03-05', '2140-03-07'));
@@ -140,7 +144,11 @@ test('filters cover cached requests and older ones from the server', async ({ se
   await expect(rows).toHaveText([/Till rolls/]);
 });
 
-test('a draft survives a restart, and is sent offline on the form version that was filled in', async ({ shop, ana, openApp }) => {
+test('a draft survives a restart, and is sent offline on the form version that was filled in', async ({
+  shop,
+  ana,
+  openApp,
+}) => {
   const page = await openApp(ana, '/requests/new', { locale: 'de-DE' });
   await chooseType(page, 'Petty cash');
   await fillField(page, AMOUNT_LABEL, '1,10');
@@ -160,13 +168,18 @@ test('a draft survives a restart, and is sent offline on the form version that w
   await expect
     .poll(() => listRequests(ana))
     .toMatchObject([
-      { amount: '1.10', templateVersion: 1, response: { values: { purpose: 'Milk' }, photoRefs: [expect.any(String)] } },
+      {
+        amount: '1.10',
+        templateVersion: 1,
+        response: { values: { purpose: 'Milk' }, photoRefs: [expect.any(String)] },
+      },
     ]);
 });
 
 test('a refused request keeps what was typed, and can be corrected', async ({ shop, ana, openApp }) => {
   const { id: typeId } = await getRequestType(ana, 'Petty cash');
-  const setArchived = (archived: boolean) => requireSuccess(shop.manager.patch(`/requestTypes/${typeId}`, { archived }));
+  const setArchived = (archived: boolean) =>
+    requireSuccess(shop.manager.patch(`/requestTypes/${typeId}`, { archived }));
   const page = await openApp(ana, '/?tab=requests');
   await pressButton(page, 'New request');
   await chooseType(page, 'Petty cash');
@@ -186,7 +199,9 @@ test('a refused request keeps what was typed, and can be corrected', async ({ sh
   await setArchived(false);
   await fillField(page, AMOUNT_LABEL, '0.07');
   await pressButton(page, 'Submit');
-  await expect.poll(() => listRequests(ana)).toMatchObject([{ amount: '0.07', response: { values: { purpose: 'Gloves' } } }]);
+  await expect
+    .poll(() => listRequests(ana))
+    .toMatchObject([{ amount: '0.07', response: { values: { purpose: 'Gloves' } } }]);
   await expect(getText(page, 'Not sent')).toBeHidden();
 });
 
@@ -199,7 +214,9 @@ test('a task due during its assignee’s leave is marked until it is reassigned'
   await pressButton(getTaskDetail(page), 'Reassign');
 
   await selectOption(page, 'Assignee', 'Ana');
-  await expect(getDialog(page).getByRole('status')).toHaveText(/^On leave on the due dateAna: .* 5 Mar 2140 to .* 7 Mar 2140$/);
+  await expect(getDialog(page).getByRole('status')).toHaveText(
+    /^On leave on the due dateAna: .* 5 Mar 2140 to .* 7 Mar 2140$/,
+  );
   await selectOption(page, 'Assignee', 'Maria');
   await expect(getDialog(page).getByRole('status')).toBeHidden();
   await pressButton(getDialog(page), 'Reassign');

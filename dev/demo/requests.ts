@@ -47,7 +47,13 @@ const DEMO_REQUESTS: DemoRequest[] = [
     values: { purpose: 'Plasters and gloves for the first-aid box' },
     decision: APPROVAL,
   },
-  { typeName: 'Leave', requester: 'ana', ageInHours: 20, dayOffsets: [10, 14], values: { reason: 'My sister’s wedding' } },
+  {
+    typeName: 'Leave',
+    requester: 'ana',
+    ageInHours: 20,
+    dayOffsets: [10, 14],
+    values: { reason: 'My sister’s wedding' },
+  },
   {
     typeName: 'Action approval',
     requester: 'tomasz',
@@ -69,7 +75,9 @@ export async function seedRequests(demo: Demo): Promise<void> {
     const typeId = requestTypes.find(({ name }) => name === typeName)?.id;
     const [startDate, endDate] = dayOffsets.map((dayOffset) => getDatePart(getRelativeInstant(24 * dayOffset)));
     const input = createRequestSchema.parse({ ...content, typeId, startDate, endDate });
-    const { id } = await writeAs(demo, requester, getRelativeInstant(-ageInHours), (write) => createRequest(write, input));
+    const { id } = await writeAs(demo, requester, getRelativeInstant(-ageInHours), (write) =>
+      createRequest(write, input),
+    );
     if (!decision) continue;
     const decider = requester === 'maria' ? 'priya' : 'maria';
     const decidedAt = getRelativeInstant(DECISION_DELAY_HOURS - ageInHours);

@@ -52,7 +52,10 @@ export function RequestForm(props: RequestFormProps): ReactNode {
     const input = { ...terms, ...submission, typeId: requestType.id, templateId, templateVersion };
     const title = formatRequestTitle(requestType.name, { ...terms, currency });
     const photoPaths = listPhotoPaths(fields, submission.values);
-    client.dispatch({ kind: 'request', recordId: requestId, action: { ...input, type: 'create' } }, { title, photoPaths });
+    client.dispatch(
+      { kind: 'request', recordId: requestId, action: { ...input, type: 'create' } },
+      { title, photoPaths },
+    );
     // The command now holds all that was typed, and the next request of this type must start empty, even offline.
     draft.deleteDraft();
     props.onQueued();
@@ -86,7 +89,12 @@ export function RequestForm(props: RequestFormProps): ReactNode {
         blockedCount={blockedCount}
         onChange={draft.setTermInputs}
       />
-      <ResponseForm ref={formRef} fields={fields} initialDraft={draft.initialAnswers} onDraftChange={draft.saveAnswers} />
+      <ResponseForm
+        ref={formRef}
+        fields={fields}
+        initialDraft={draft.initialAnswers}
+        onDraftChange={draft.saveAnswers}
+      />
       {isDiscarding && (
         <ConfirmDialog
           title="Discard this request?"

@@ -15,7 +15,10 @@ export function toTermInputs({ amount, startDate, endDate }: RequestTerms): Term
 }
 
 /** Keeps the inputs that `requestType` asks for. An unreadable amount becomes empty text, which validation refuses. */
-export function toTerms({ amount, startDate, endDate }: TermInputs, { hasAmount, hasDateRange }: RequestType): RequestTerms {
+export function toTerms(
+  { amount, startDate, endDate }: TermInputs,
+  { hasAmount, hasDateRange }: RequestType,
+): RequestTerms {
   return {
     amount: hasAmount && amount.trim() !== '' ? (normaliseDecimal(amount, DECIMAL_SEPARATOR) ?? '') : null,
     startDate: hasDateRange && startDate !== '' ? startDate : null,

@@ -31,7 +31,9 @@ function ServerRequestList({ linkFilter, ...selection }: ListSelection & { linkF
       defaultChoices={defaultChoices}
       onChoose={setChoices}
       action={<ExportButton variant="text" label="Export" path="/requests/export" query={query} />}
-      emptyState={<EmptyState icon={Stamp} title="No requests here" message="Try another status, or come back later." />}
+      emptyState={
+        <EmptyState icon={Stamp} title="No requests here" message="Try another status, or come back later." />
+      }
     />
   );
 }

@@ -26,7 +26,9 @@ const SETTINGS_BY_PARTY: Record<RequestParty, ListSettings> = {
   requesterId: {
     defaultChoices: UNFILTERED_CHOICES,
     allRequestsHref: '/requests',
-    emptyState: <EmptyState icon={Send} title="No requests yet" message="What you ask for, such as leave, appears here." />,
+    emptyState: (
+      <EmptyState icon={Send} title="No requests yet" message="What you ask for, such as leave, appears here." />
+    ),
   },
   approverId: {
     defaultChoices: { ...UNFILTERED_CHOICES, status: 'pending' },
@@ -69,7 +71,9 @@ export function OwnRequestList({ party, ...selection }: ListSelection & { party:
         choices={choices}
         defaultChoices={defaultChoices}
         onChoose={setChoices}
-        action={canDecide && <Button variant="text" label="All requests" onPress={() => router.push(allRequestsHref)} />}
+        action={
+          canDecide && <Button variant="text" label="All requests" onPress={() => router.push(allRequestsHref)} />
+        }
         emptyState={emptyState}
       />
       <FloatingButton label="New request" icon={Plus} onPress={() => router.push('/requests/new')} />

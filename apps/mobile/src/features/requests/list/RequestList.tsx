@@ -39,7 +39,11 @@ export function RequestList(props: RequestListProps): ReactNode {
   const renderItem = ({ item }: { item: RequestListItem }): ReactElement => {
     if ('heading' in item) return <ListHeading title={item.heading} />;
     const rowProps = { isOpen: item.id === openId, onPress: onOpen };
-    return 'input' in item ? <RefusedRequestRow request={item} {...rowProps} /> : <RequestRow request={item} {...rowProps} />;
+    return 'input' in item ? (
+      <RefusedRequestRow request={item} {...rowProps} />
+    ) : (
+      <RequestRow request={item} {...rowProps} />
+    );
   };
 
   return (

@@ -36,7 +36,10 @@ export function toRequestFilter({ status, dates, search }: RequestChoices, now: 
   };
 }
 
-function matchesDates({ startDate, endDate, createdAt }: ApprovalRequest, { dateFrom, dateTo }: RequestFilter): boolean {
+function matchesDates(
+  { startDate, endDate, createdAt }: ApprovalRequest,
+  { dateFrom, dateTo }: RequestFilter,
+): boolean {
   const createdAtMs = Date.parse(createdAt);
   return (
     (!dateFrom || (endDate ? endDate >= getDatePart(dateFrom) : createdAtMs >= Date.parse(dateFrom))) &&
@@ -60,5 +63,7 @@ export function createRequestMatcher(
     ].some((value) => typeof value === 'string' && value.toLowerCase().includes(searchText));
 
   return (request) =>
-    (!filter.status || filter.status.includes(request.status)) && matchesDates(request, filter) && matchesSearch(request);
+    (!filter.status || filter.status.includes(request.status)) &&
+    matchesDates(request, filter) &&
+    matchesSearch(request);
 }

@@ -1,5 +1,10 @@
 import { addMilliseconds, DAY_MS } from '@trm/domain/durations';
-import { REQUEST_STATUSES, requestSchema, type ApprovalRequest, type RequestFilter } from '@trm/domain/requests/schemas';
+import {
+  REQUEST_STATUSES,
+  requestSchema,
+  type ApprovalRequest,
+  type RequestFilter,
+} from '@trm/domain/requests/schemas';
 import { CACHE_RETENTION_MS } from '@trm/domain/sync/records';
 import { startOfDay } from 'date-fns/startOfDay';
 import { orderBy, uniqBy, without } from 'es-toolkit';

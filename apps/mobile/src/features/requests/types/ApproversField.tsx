@@ -19,7 +19,11 @@ import { useRecord } from '../../sync/records';
 const ROUTING_HINT =
   'A request goes to the first of these who did not make it and is not on leave, or else to an admin. Only members with the approver role can be added.';
 
-function ApproverRow({ approverId, value: approverIds, onChange }: FieldBinding<string[]> & { approverId: string }): ReactNode {
+function ApproverRow({
+  approverId,
+  value: approverIds,
+  onChange,
+}: FieldBinding<string[]> & { approverId: string }): ReactNode {
   const approver = useRecord('member', approverId);
   const name = useMemberName(approverId);
   const index = approverIds.indexOf(approverId);
@@ -65,7 +69,12 @@ export function ApproversField({ value: approverIds, error, onChange }: FieldBin
         <ApproverRow key={approverId} approverId={approverId} value={approverIds} onChange={onChange} />
       ))}
       <Row>
-        <Button label="Add approver" icon={UserPlus} disabled={options.length === 0} onPress={() => setIsAdding(true)} />
+        <Button
+          label="Add approver"
+          icon={UserPlus}
+          disabled={options.length === 0}
+          onPress={() => setIsAdding(true)}
+        />
       </Row>
       {isAdding && (
         <OptionDialog

@@ -32,7 +32,10 @@ const NEW_TYPE_VALUES: CreateRequestTypeInput = {
   hasDateRange: false,
   isLeave: false,
 };
-const ARCHIVING = { label: 'Archive', message: 'People can no longer ask for it. Pending requests can still be decided.' };
+const ARCHIVING = {
+  label: 'Archive',
+  message: 'People can no longer ask for it. Pending requests can still be decided.',
+};
 const RESTORING = { label: 'Restore', message: 'People can ask for it again.' };
 
 function ArchiveTypeButton({ requestType: { id, name, archived } }: { requestType: RequestType }): ReactNode {
@@ -40,7 +43,12 @@ function ArchiveTypeButton({ requestType: { id, name, archived } }: { requestTyp
   const [isConfirming, setIsConfirming] = useState(false);
   const { label, message } = archived ? RESTORING : ARCHIVING;
   const toggleArchived = (): Promise<RequestType> =>
-    writeOnline({ method: 'PATCH', path: `/requestTypes/${id}`, body: { archived: !archived }, schema: requestTypeSchema });
+    writeOnline({
+      method: 'PATCH',
+      path: `/requestTypes/${id}`,
+      body: { archived: !archived },
+      schema: requestTypeSchema,
+    });
   return (
     <>
       <Button variant="text" label={label} disabled={useIsOffline()} onPress={() => setIsConfirming(true)} />
@@ -83,7 +91,11 @@ function RequestTypeForm({ requestType }: { requestType: RequestType | undefined
       <TypeFormField {...form.bindField('templateId')} />
       <Column gap="xs">
         <Checkbox {...form.bindField('hasAmount')} label="Ask for an amount" />
-        <Checkbox {...form.bindField('hasDateRange')} label="Ask for a start and an end date" disabled={form.values.isLeave} />
+        <Checkbox
+          {...form.bindField('hasDateRange')}
+          label="Ask for a start and an end date"
+          disabled={form.values.isLeave}
+        />
         <Checkbox
           label="Counts as leave"
           description="Once it is approved, the person shows as away on those dates."

@@ -12,6 +12,7 @@ import { ListRow } from '../../../ui/list';
 import { Screen } from '../../../ui/Screen';
 import { Tag } from '../../../ui/Tag';
 import { useTable } from '../../sync/records';
+import { sortedRequestTypesAtom } from './request-types';
 
 function RequestTypeRow({ requestType: { id, name, approverIds, archived } }: { requestType: RequestType }): ReactNode {
   const members = useTable('member');

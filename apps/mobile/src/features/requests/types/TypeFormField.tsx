@@ -13,13 +13,21 @@ export function TypeFormField(binding: FieldBinding<string>): ReactNode {
   const templateId = binding.value;
   const options = useAtomValue(sortedTemplatesAtom)
     .filter(({ id, archived }) => !archived || id === templateId)
-    .map(({ id, name, fields }) => ({ value: id, label: name, description: fields.map(({ label }) => label).join(', ') }));
+    .map(({ id, name, fields }) => ({
+      value: id,
+      label: name,
+      description: fields.map(({ label }) => label).join(', '),
+    }));
   return (
     <View>
       <SelectField {...binding} label="Form" placeholder="Choose a form" options={options} />
       <Row>
         {templateId !== '' && (
-          <Button variant="text" label="Edit this form" onPress={() => router.push(`/settings/templates/${templateId}`)} />
+          <Button
+            variant="text"
+            label="Edit this form"
+            onPress={() => router.push(`/settings/templates/${templateId}`)}
+          />
         )}
         <Button variant="text" label="New form" onPress={() => router.push('/settings/templates/new')} />
       </Row>
