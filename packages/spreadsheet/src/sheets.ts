@@ -1,4 +1,5 @@
 import { format } from 'numfmt';
+import { SpreadsheetError } from './errors';
 import type { Cell, NumberCell, Sheet } from './types';
 
 const SIGNIFICANT_DIGITS = 15;
@@ -36,9 +37,11 @@ export function toTextRows({ rows }: Sheet): TextRow[] {
 }
 
 /** Returns the first visible sheet with a table, which passes over a cover sheet, or else the first with content. */
-export function findDefaultSheet(sheets: readonly Sheet[]): Sheet | undefined {
+export function findDefaultSheet(sheets: readonly Sheet[]): Sheet {
   const filledSheets = sheets.filter(({ rows }) => rows.length > 0);
   const visibleSheets = filledSheets.filter(({ isHidden }) => !isHidden);
   const hasTable = ({ rows }: Sheet): boolean => rows.filter(({ cells }) => cells.length > 1).length > 1;
-  return visibleSheets.find(hasTable) ?? visibleSheets[0] ?? filledSheets[0];
+  const sheet = visibleSheets.find(hasTable) ?? visibleSheets[0] ?? filledSheets[0];
+  if (!sheet) throw new SpreadsheetError('empty');
+  return sheet;
 }

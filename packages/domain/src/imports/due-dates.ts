@@ -1,5 +1,5 @@
 import { Temporal } from 'temporal-polyfill';
-import { addMilliseconds, HOUR_MS } from '../durations';
+import { addMilliseconds, DAY_MS, HOUR_MS, SECOND_MS } from '../durations';
 import { parseDateText, parseTimeText, type ParsedDate, type ParsedTime } from './date-text';
 import { normaliseText } from './text';
 import { findOffsetHours } from './zone-offsets';
@@ -7,6 +7,16 @@ import { findOffsetHours } from './zone-offsets';
 const END_OF_DAY: ParsedTime = { hour: 23, minute: 59, second: 0, zone: undefined };
 const NANOSECONDS_PER_HOUR = HOUR_MS * 1e6;
 const RELATIVE_DATE = /^(?:today|(?<tomorrow>tomorrow)|in (?<dayCount>\d{1,3}) days?)(?:,? (?:at )?(?<time>.+))?$/;
+// From 2009 to 2091, so that most other numbers are not taken for dates.
+const SERIAL_DATE = /^[4-6]\d{4}(?:[.,]\d+)?$/;
+const SERIAL_DATE_EPOCH = '1899-12-30T00:00:00Z';
+
+/** Like `parseDateText`, but also accepts the serial number that remains when a date cell loses its format. */
+export function parseDueCell(text: string): ParsedDate | undefined {
+  if (!SERIAL_DATE.test(text)) return parseDateText(text);
+  const seconds = Math.round((Number(text.replace(',', '.')) * DAY_MS) / SECOND_MS);
+  return parseDateText(addMilliseconds(SERIAL_DATE_EPOCH, seconds * SECOND_MS).replace(/(T00:00:00)?\.000Z/, ''));
+}
 
 /** Like `parseDateText`, but also accepts `today`, `tomorrow` and `in 3 days`, counted from `now` in `timeZone`. */
 export function parseDefaultDueDate(text: string, now: string, timeZone: string): ParsedDate | undefined {

@@ -3,7 +3,7 @@ import { instantSchema } from '../primitives';
 import type { RowReader } from './columns';
 import { settleDateOrder } from './date-order';
 import { parseDateText, parseTimeText } from './date-text';
-import { parseDefaultDueDate, toDueInstant } from './due-dates';
+import { parseDefaultDueDate, parseDueCell, toDueInstant } from './due-dates';
 import type { Mapping } from './mapping';
 import { RowError } from './row-error';
 import type { DateOrderQuestion, SourceRow } from './schemas';
@@ -19,7 +19,7 @@ export function createDueResolver(
   now: string,
 ): DueResolver | DateOrderQuestion {
   const dateTexts = uniq(rows.map((row) => readField(row, 'dueDate')));
-  const datesByText = new Map(dateTexts.map((text) => [text, parseDateText(text)]));
+  const datesByText = new Map(dateTexts.map((text) => [text, parseDueCell(text)]));
   const dateOrder = settleDateOrder(datesByText, mapping.dateOrder);
   if (typeof dateOrder !== 'string') return dateOrder;
 

@@ -4,6 +4,7 @@ import type { SheetRow, Spreadsheet } from '../types';
 import { detectDelimiter } from './delimiter';
 import { decodeText } from './encodings';
 
+const MAX_NUL_RATIO = 0.1;
 const OTHER_TEXT_FORMAT = /^\s*(?:%PDF-|\{\\rtf|<(?:\?xml|!doctype|html|table)|(?:\[\s*)?\{\s*")/i;
 const SEPARATOR_LINE = /^"?sep=([^"\n])"?[,;\t]*\n/i;
 const QUOTED_CELL_OR_LINE_END = /(?<=^|[,;\t|\r\n])((?:"[^"]*")+)|\r\n?/g;
@@ -32,10 +33,13 @@ function parseRows(text: string, delimiter: string, maxRowCount: number): SheetR
 
 export function readCsv(bytes: Uint8Array, encoding: string | undefined, maxRowCount: number): Spreadsheet {
   const { text: decodedText, encodingSamples } = decodeText(bytes, encoding);
-  if (decodedText.includes('\0') || OTHER_TEXT_FORMAT.test(decodedText)) {
-    throw new SpreadsheetError('not-a-spreadsheet');
-  }
-  const text = normaliseLineEnds(decodedText);
+  const printableText = decodedText.replaceAll('\0', '');
+  const nulCount = decodedText.length - printableText.length;
+  // Unicode text may hold a stray NUL. Many, or any beside invalid bytes, mean a binary file.
+  const isBinary = nulCount > (encodingSamples.length > 0 ? 0 : decodedText.length * MAX_NUL_RATIO);
+  if (isBinary || OTHER_TEXT_FORMAT.test(printableText)) throw new SpreadsheetError('not-a-spreadsheet');
+
+  const text = normaliseLineEnds(printableText);
   const delimiter = SEPARATOR_LINE.exec(text)?.[1] ?? detectDelimiter(text);
   const rows = parseRows(text.replace(SEPARATOR_LINE, ''), delimiter, maxRowCount);
   return { sheets: [{ name: 'Sheet1', isHidden: false, rows }], encodingSamples };
