@@ -31,7 +31,7 @@ export function createColumnFinder(headers: readonly string[]): (columnName: str
   return (columnName) => indexes.get(normaliseHeader(columnName));
 }
 
-function getDefaultText({ defaults }: Mapping, field: MappedField): string {
+export function getDefaultText({ defaults }: Mapping, field: MappedField): string {
   if (field === 'dueTime') return '';
   return defaults[field] ?? (field === 'dueDate' ? DEFAULT_DUE_DATE : '');
 }
@@ -48,11 +48,14 @@ export function listUsedColumns(mapping: Mapping): string[] {
   return uniq(MAPPED_FIELDS.flatMap((field) => listFieldColumns(mapping, field)));
 }
 
-/** Whether `mapping` reads at least one column, and `headers` has all that it reads. */
-export function fitsHeaders(mapping: Mapping, headers: readonly string[]): boolean {
+export function hasUsedColumns(mapping: Mapping, headers: readonly string[]): boolean {
   const findColumn = createColumnFinder(headers);
-  const columnNames = listUsedColumns(mapping);
-  return columnNames.length > 0 && columnNames.every((name) => findColumn(name) !== undefined);
+  return listUsedColumns(mapping).every((name) => findColumn(name) !== undefined);
+}
+
+/** Whether `headers` identify a file as one for `mapping`. A mapping that reads no column identifies none. */
+export function fitsHeaders(mapping: Mapping, headers: readonly string[]): boolean {
+  return listUsedColumns(mapping).length > 0 && hasUsedColumns(mapping, headers);
 }
 
 export function assertColumnsExist(mapping: Mapping, headers: readonly string[]): void {
