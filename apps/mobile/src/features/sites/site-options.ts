@@ -1,12 +1,11 @@
+import { compareNames } from '@trm/domain/sites/names';
 import type { Site } from '@trm/domain/sites/schemas';
 import { atom } from 'jotai';
 import type { Option } from '../../ui/choices';
 import { tableAtoms } from '../sync/records';
 
 export const sortedSitesAtom = atom((get) =>
-  [...get(tableAtoms.site).values()].sort((left, right) =>
-    left.name.localeCompare(right.name, undefined, { numeric: true }),
-  ),
+  [...get(tableAtoms.site).values()].sort((left, right) => compareNames(left.name, right.name)),
 );
 
 export function toSiteOption({ id, name, code, closed }: Site): Option<string> {

@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import { isAssignable } from '@trm/domain/members/permissions';
+import type { Site } from '@trm/domain/sites/schemas';
+import { sortBy } from 'es-toolkit';
+import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
+import Archive from 'lucide-react-native/icons/archive';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/Button';
+import { ListRow } from '../../ui/list';
+import { formatCount } from '../../ui/locale';
+import { Screen } from '../../ui/Screen';
+import { EmptyState } from '../../ui/states';
+import { Tag } from '../../ui/Tag';
+import { useMemberName } from '../members/member-names';
+import { useRecord } from '../sync/records';
+import { sortedSitesAtom } from './site-options';
+
+const NEW_SITE_ACTION = { label: 'New site', icon: Plus, onPress: () => router.push('/settings/sites/new') };
+
+function SiteRow({ site: { id, name, code, leadId, memberIds, closed } }: { site: Site }): ReactNode {
+  const lead = useRecord('member', leadId);
+  const leadName = useMemberName(leadId);
+  const rowProps = { title: name, icon: MapPin, onPress: () => router.push(`/settings/sites/${id}`) };
+  if (closed)
+    return <ListRow {...rowProps} subtitle={code} trailing={<Tag label="Closed" icon={Archive} tone="neutral" />} />;
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={`${code} · Led by ${leadName} · ${formatCount(memberIds.length, 'member')}`}
+      trailing={lead && !isAssignable(lead) ? <Tag label="Needs a lead" icon={UserX} tone="danger" /> : undefined}
+    />
+  );
+}
+
+export function SitesScreen(): ReactNode {
+  const sites = sortBy(useAtomValue(sortedSitesAtom), ['closed']);
+  return (
+    <Screen title="Sites" layout="fill">
+      {sites.length === 0 ? (
+        <EmptyState
+          icon={MapPin}
+          title="No sites yet"
+          message="With several shops, add each as a site to send one task to all of them and compare them. One shop needs none."
+          action={NEW_SITE_ACTION}
+        />
+      ) : (
+        <>
+          <FlashList
+            data={sites}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <SiteRow site={item} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
+          />
+          <FloatingButton {...NEW_SITE_ACTION} />
+        </>
+      )}
+    </Screen>
+  );
+}
