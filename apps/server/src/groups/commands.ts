@@ -1,6 +1,7 @@
 import { ConflictError, ForbiddenError, ValidationError } from '@trm/domain/errors';
 import type { CreatedTaskGroup, CreateTaskGroupInput, TaskGroup } from '@trm/domain/groups/schemas';
 import type { Recipient } from '@trm/domain/sites/audience';
+import { compareNames } from '@trm/domain/sites/names';
 import { buildTask } from '@trm/domain/tasks/create';
 import { canManage } from '@trm/domain/tasks/permissions';
 import { TASK_STATUSES, type TaskAction } from '@trm/domain/tasks/schemas';
@@ -34,6 +35,12 @@ async function assertEverySiteHasRecipient(
   });
 }
 
+function compareRecipients(left: Recipient, right: Recipient): number {
+  return (
+    compareNames(left.site?.name ?? '', right.site?.name ?? '') || compareNames(left.member.name, right.member.name)
+  );
+}
+
 export async function createTaskGroup(
   write: MemberWrite,
   { audience, ...content }: CreateTaskGroupInput,
@@ -44,12 +51,15 @@ export async function createTaskGroup(
 
   const groupId = write.createId();
   const template = await findTemplate(write.db, write.orgId, content.templateId);
-  const tasks = recipients.map(({ member, site }) =>
-    buildTask(
-      { ...content, assigneeId: member.id, siteId: site?.id },
-      { ...write, assignee: member, template, origin: { groupId } },
-    ),
-  );
+  // Ids ascend and break ties between equal due times, so this is the order of the copies in lists and exports.
+  const tasks = recipients
+    .sort(compareRecipients)
+    .map(({ member, site }) =>
+      buildTask(
+        { ...content, assigneeId: member.id, siteId: site?.id },
+        { ...write, assignee: member, template, origin: { groupId } },
+      ),
+    );
   await insertTasks(write, tasks);
   for (const task of tasks) queueTaskNotifications(write, { previous: null, current: task }, write.actor.name);
   return { id: groupId, taskCount: tasks.length };

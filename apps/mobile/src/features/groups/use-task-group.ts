@@ -1,4 +1,4 @@
-import { addMilliseconds } from '@trm/domain/durations';
+import { addMilliseconds, DAY_MS } from '@trm/domain/durations';
 import { taskGroupSchema, type TaskGroup } from '@trm/domain/groups/schemas';
 import { summariseTaskGroup } from '@trm/domain/groups/summary';
 import { CACHE_RETENTION_MS } from '@trm/domain/sync/records';
@@ -8,6 +8,9 @@ import { useNow } from '../../ui/now';
 import { useServerQuery, type LoadedRecord } from '../sync/server-data';
 import { ownTasksAtoms } from '../tasks/list/own-tasks';
 
+/** A schedule creates a group's copies at each site's local time, which can be over a day apart. */
+const MAX_CREATION_SPREAD_MS = 2 * DAY_MS;
+
 const copiesByGroupIdAtom = atom(
   (get) => new Map(Object.entries(groupBy(get(ownTasksAtoms.creatorId), ({ groupId }) => groupId ?? ''))),
 );
@@ -16,8 +19,8 @@ const copiesByGroupIdAtom = atom(
 export function useTaskGroup(groupId: string): LoadedRecord<TaskGroup> {
   const now = useNow();
   const copies = useAtomValue(copiesByGroupIdAtom).get(groupId) ?? [];
-  const retainedSince = addMilliseconds(now, -CACHE_RETENTION_MS);
-  // Copies are created together, so none of a recent group has left the cache yet.
+  const retainedSince = addMilliseconds(now, MAX_CREATION_SPREAD_MS - CACHE_RETENTION_MS);
+  // No copy of a group this recent can have left the cache.
   const isFullyCached = copies.some(({ createdAt }) => createdAt > retainedSince);
   const { data, error, refetch } = useServerQuery({
     path: `/taskGroups/${encodeURIComponent(groupId)}`,
