@@ -15,13 +15,15 @@ export function isOverdueTask(now: string): Expression<SqlBool> {
 }
 
 export function matchesTaskFilter(filter: TaskFilter, now: string): Expression<SqlBool> {
-  const { status, overdue, timeliness, dueFrom, dueTo, countedFrom, countedTo, updatedBefore, search } = filter;
+  const { status, hasSite, overdue, timeliness, dueFrom, dueTo, countedFrom, countedTo, updatedBefore, search } =
+    filter;
   const conditions: Expression<SqlBool>[] = [];
   for (const column of EQUALITY_FILTERS) {
     const value = filter[column];
     if (value !== undefined) conditions.push(eb(`tasks.${column}`, '=', value));
   }
   if (status) conditions.push(isAnyOf('tasks.status', status));
+  if (hasSite !== undefined) conditions.push(eb('tasks.siteId', hasSite ? 'is not' : 'is', null));
   if (overdue !== undefined) conditions.push(overdue ? isOverdueTask(now) : eb.not(isOverdueTask(now)));
   if (timeliness) {
     conditions.push(

@@ -28,12 +28,13 @@ function isWithinRange(instant: string, from = instant, to = instant): boolean {
 
 /** Applies `filter` to cached tasks, as the server's `matchesTaskFilter` applies it in SQL. */
 export function createTaskMatcher(filter: TaskFilter, now: string): (task: TaskSummary) => boolean {
-  const { status, overdue, timeliness, updatedBefore } = filter;
+  const { status, hasSite, overdue, timeliness, updatedBefore } = filter;
   const comparedFields = EQUALITY_FILTERS.filter((field) => filter[field] !== undefined);
   const searchText = filter.search?.toLowerCase();
   return (task) =>
     (!status || status.includes(task.status)) &&
     comparedFields.every((field) => task[field] === filter[field]) &&
+    (hasSite === undefined || (task.siteId !== null) === hasSite) &&
     (overdue === undefined || isOverdue(task, now) === overdue) &&
     (!timeliness || getTimeliness(task) === timeliness) &&
     isWithinRange(task.dueAt, filter.dueFrom, filter.dueTo) &&

@@ -122,6 +122,7 @@ export const taskFilterSchema = z
     scheduleId: idSchema,
     groupId: idSchema,
     siteId: idSchema,
+    hasSite: z.stringbool(),
     dueFrom: instantSchema.describe('Inclusive'),
     dueTo: instantSchema.describe('Inclusive'),
     countedFrom: instantSchema.describe('Inclusive. A task counts at the earlier of `submittedAt` and `dueAt`.'),
