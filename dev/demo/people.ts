@@ -16,6 +16,8 @@ export const DEMO_PEOPLE = {
   hana: { name: 'Hana Sato', email: 'hana@example.com', roles: ['assignee'] },
   leo: { name: 'Leo Marsh', email: 'leo@example.com', roles: ['assignee'] },
   zoe: { name: 'Zoë Adeyemi', email: 'zoe@example.com', roles: ['assignee'] },
+  imran: { name: 'Imran Shah', email: 'imran@example.com', roles: ['assignee'] },
+  carla: { name: 'Carla Ruiz', email: 'carla@example.com', roles: ['assignee'] },
 } satisfies Record<string, DemoPerson>;
 
 export type PersonKey = keyof typeof DEMO_PEOPLE;
