@@ -2,9 +2,17 @@ import { randomUUID } from 'node:crypto';
 import * as Notifications from 'expo-notifications';
 import { createNotifier } from './notifier';
 
-jest.mock('expo-notifications');
-// jest-expo poses as Expo Go, where importing expo-notifications warns on iOS and throws on Android.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// A factory, because jest-expo lacks the Android modules that an automatic mock would load.
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
 
 const link = { orgId: randomUUID(), memberId: randomUUID(), taskId: randomUUID() };
 const message = {

@@ -49,10 +49,10 @@ function findActiveRecipient({ db, orgId }: Write, memberId: string): Promise<Di
     .executeTakeFirst();
 }
 
-async function loadReferencedTasks(
+async function loadReferencedRecords(
   { db, orgId }: Write,
   notifications: readonly Notification[],
-): Promise<DeliveryContext['tasksById']> {
+): Promise<Pick<DeliveryContext, 'tasksById' | 'requestsById'>> {
   const taskIds = notifications.flatMap(({ data }) => data.taskId ?? []);
   const tasks = await db
     .selectFrom('tasks')
@@ -60,7 +60,17 @@ async function loadReferencedTasks(
     .where('orgId', '=', orgId)
     .where(isAnyOf('id', taskIds))
     .execute();
-  return new Map(tasks.map((task) => [task.id, task]));
+  const requestIds = notifications.flatMap(({ data }) => data.requestId ?? []);
+  const requests = await db
+    .selectFrom('requests')
+    .select(['id', 'approverId', 'status'])
+    .where('orgId', '=', orgId)
+    .where(isAnyOf('id', requestIds))
+    .execute();
+  return {
+    tasksById: new Map(tasks.map((task) => [task.id, task])),
+    requestsById: new Map(requests.map((request) => [request.id, request])),
+  };
 }
 
 /** Enqueues one e-mail with the member's unread notifications. None of them is considered for a digest again. */
@@ -70,7 +80,7 @@ export async function enqueueDigest(write: Write, memberId: string, publicUrl: s
   const preferences = await loadPreferences(write.db, write.orgId, memberId);
   if (!recipient || !isPreferenceEnabled(preferences, 'email')) return;
 
-  const context = { preferences, tasksById: await loadReferencedTasks(write, claimedNotifications), now: write.now };
+  const context = { ...(await loadReferencedRecords(write, claimedNotifications)), preferences, now: write.now };
   const notifications = claimedNotifications.filter((notification) => shouldDeliver(notification, context));
   if (notifications.length > 0) await enqueueMail(write.db, buildDigestMail(recipient, notifications, publicUrl));
 }

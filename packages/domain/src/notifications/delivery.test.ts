@@ -30,8 +30,27 @@ test.each([
   expect(shouldDeliver(reminder, buildContext(overrides))).toBe(false);
 });
 
-test('a submission is delivered to the creator, who is not the assignee', () => {
+test.each([
+  ['submitted', true],
+  ['accepted', false],
+])('delivery of a submission whose task is %s: %s', (status, expected) => {
   const submission = { ...buildNotification(task, { kind: 'task_submitted' }), memberId: MANAGER.id };
 
-  expect(shouldDeliver(submission, buildContext({ taskChanges: { status: 'submitted' } }))).toBe(true);
+  expect(shouldDeliver(submission, buildContext({ taskChanges: { status } }))).toBe(expected);
+});
+
+test.each([
+  ['pending', true],
+  ['withdrawn', false],
+])('delivery of a new request that is %s: %s', (status, expected) => {
+  const notification = { ...reminder, memberId: MANAGER.id, data: { kind: 'request_submitted', requestId: 'request' } };
+  const requestsById = new Map([['request', { approverId: MANAGER.id, status }]]);
+
+  expect(shouldDeliver(notification, buildContext({ requestsById }))).toBe(expected);
+});
+
+test('an import’s notification, which names no task, is delivered', () => {
+  const notification = { ...reminder, data: { kind: 'task_assigned', batchId: 'batch' } };
+
+  expect(shouldDeliver(notification, buildContext())).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { atom, useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,9 +11,12 @@ import { tableAtoms } from '../sync/records';
 import { notifierPermissionAtom, useRequestPermission } from './permission';
 import { createStoredAtom } from './stored-atom';
 
+// Elsewhere the prompt would take a form's space on a phone.
+const PROMPT_PATHS = ['/', '/inbox'];
+
 const isAnsweredAtom = createStoredAtom('permission-prompt-answered', z.boolean().catch(false));
 
-const isPromptVisibleAtom = atom(
+const shouldPromptAtom = atom(
   (get) =>
     get(notifierPermissionAtom) === 'undetermined' && !get(isAnsweredAtom) && get(tableAtoms.notification).size > 0,
 );
@@ -22,7 +26,8 @@ export function PermissionPrompt(): ReactNode {
   const { tones } = useAppTheme();
   const setIsAnswered = useSetAtom(isAnsweredAtom);
   const requestPermission = useRequestPermission();
-  if (!useAtomValue(isPromptVisibleAtom)) return null;
+  const pathname = usePathname();
+  if (!useAtomValue(shouldPromptAtom) || !PROMPT_PATHS.includes(pathname)) return null;
 
   const dismissPrompt = (): void => setIsAnswered(() => true);
   const acceptPrompt = (): void => {

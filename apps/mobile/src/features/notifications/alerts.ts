@@ -26,7 +26,12 @@ const raiseAlertsAtom = atom(null, async (get, _set, newNotifications: readonly 
   const { notifier, monitor } = get(servicesAtom);
   const memberId = get(actorAtom).id;
   const scheduler = get(reminderSchedulerAtom);
-  const context = { preferences: get(preferencesAtom), tasksById: get(tableAtoms.task), now: new Date().toISOString() };
+  const context = {
+    preferences: get(preferencesAtom),
+    tasksById: get(tableAtoms.task),
+    requestsById: get(tableAtoms.request),
+    now: new Date().toISOString(),
+  };
   const notifications = newNotifications
     .filter((notification) => shouldDeliver(notification, context))
     .filter(({ data }) => data.kind !== 'task_due' || !scheduler.hasReminder(getReminderId(data)));

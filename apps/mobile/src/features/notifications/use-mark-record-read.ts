@@ -6,7 +6,7 @@ import { isForegroundAtom } from './foreground';
 import { markRecordReadAtom, unreadNotificationsAtom } from './unread';
 
 /** For a record's detail view: marks the notifications about `recordId` as read while the view is visible. */
-export function useMarkRecordRead(recordId: string): void {
+export function useMarkRecordRead(recordId: string | null): void {
   const markRecordRead = useSetAtom(markRecordReadAtom);
   const isFocused = useIsFocused();
   const isForeground = useAtomValue(isForegroundAtom);
@@ -17,6 +17,6 @@ export function useMarkRecordRead(recordId: string): void {
     ),
   );
   useEffect(() => {
-    if (hasUnread && isFocused && isForeground) markRecordRead(recordId);
+    if (recordId && hasUnread && isFocused && isForeground) markRecordRead(recordId);
   }, [hasUnread, isFocused, isForeground, markRecordRead, recordId]);
 }
