@@ -1,8 +1,9 @@
 import type { Session } from '@trm/domain/sign-in/schemas';
 import type { RecordTables } from '@trm/domain/sync/records';
 import type { Fetch } from './api-client';
+import type { RecordCounts } from './cache-policy';
 import type { FeedSocket } from './feed';
-import type { QueueEntry } from './queue';
+import type { QueueEntry } from './queue-entry';
 import type { PendingPhotos } from './sender';
 import type { KeyValueStore } from './storage';
 
@@ -12,6 +13,8 @@ export type RunExclusive = (name: string, operation: () => Promise<void>) => Pro
 export interface SyncClientOptions extends Session {
   serverUrl: string;
   orgId: string;
+  /** The organisations whose caches this member has on the device. */
+  openedOrgIds?: readonly string[];
   openStore: (storeId: string) => KeyValueStore;
   openSocket: (url: string) => FeedSocket;
   runExclusive: RunExclusive;
@@ -27,7 +30,11 @@ export interface SyncState {
   tables: RecordTables;
   /** Only the records that the feed keeps current. */
   cachedTables: RecordTables;
+  /** What the tables lack after an offline start from full storage. Add these to counts of the tables. */
+  omittedCounts: RecordCounts;
   queue: QueueEntry[];
+  /** Stored commands that are corrupt or come from a newer release. They are kept but not sent. */
+  unreadableEntryCount: number;
   connection: Connection;
   /** The organisation version that the cache has reached. */
   version: number;

@@ -1,22 +1,39 @@
 import { MINUTE_MS } from '@trm/domain/durations';
 import { NOT_A_MEMBER_CODE, NotFoundError, parseInput, ProblemError } from '@trm/domain/errors';
-import type { Change, ServerFrame } from '@trm/domain/sync/changes';
-import { commandSchema, type CommandInput } from '@trm/domain/sync/commands';
+import { MAX_CONFIRMED_KEY_COUNT, type Change, type ChangePage, type ServerFrame } from '@trm/domain/sync/changes';
+import { commandSchema, type CommandInput, type CommandRecord } from '@trm/domain/sync/commands';
+import { once, throttle, without } from 'es-toolkit';
 import { v4 as createRandomId } from 'uuid';
 import { ApiClient, UnreachableError } from './api-client';
 import { RecordCache } from './cache';
-import type { Connection, DispatchDetails, SyncClientOptions, SyncState } from './client-types';
-import { DraftStore } from './drafts';
+import type { DispatchDetails, SyncClientOptions, SyncState } from './client-types';
+import type { DraftStore } from './drafts';
 import { Feed } from './feed';
-import { pullChanges, type PullResult } from './pull';
-import { CommandQueue } from './queue';
-import { replayEntry, replayQueue } from './replay';
+import { LocalWork } from './local-work';
+import { pullChanges } from './pull';
+import { isSent } from './queue-entry';
 import { RetryLoop } from './retry-loop';
 import { CommandSender } from './sender';
-import { createEvictingStore, formatCacheStoreId } from './storage';
-import { applyChanges } from './tables';
+import { evictShard } from './shards';
+import {
+  createEvictingStore,
+  formatCacheStoreId,
+  formatWorkStoreId,
+  StorageFullError,
+  type KeyValueStore,
+} from './storage';
+import { SyncView } from './sync-view';
 
 const PULL_INTERVAL_MS = MINUTE_MS;
+const MIN_QUEUE_RELOAD_INTERVAL_MS = 100;
+
+/** When storage is full, the member's caches give way: first those of their other organisations. */
+function openWorkStore({ openStore, memberId, orgId, openedOrgIds = [] }: SyncClientOptions): KeyValueStore {
+  const orgIds = [...without(openedOrgIds, orgId), orgId];
+  return createEvictingStore(openStore(formatWorkStoreId(memberId, orgId)), () =>
+    orgIds.some((id) => evictShard(openStore(formatCacheStoreId(memberId, id)))),
+  );
+}
 
 /** One member's view of one organisation: the cache, the outgoing queue and the feed. */
 export class SyncClient {
@@ -25,30 +42,31 @@ export class SyncClient {
   readonly drafts: DraftStore;
 
   private readonly cache: RecordCache;
-  private readonly queue: CommandQueue;
+  private readonly workStore: KeyValueStore;
+  private readonly work: LocalWork;
+  private readonly view: SyncView;
   private readonly sender: CommandSender;
   private readonly feed: Feed;
   private readonly sendLoop = new RetryLoop(() => this.trackConnection(() => this.sendQueue()));
-  private readonly pullLoop = new RetryLoop(() => this.trackConnection(() => this.pull()));
-  private readonly heldRecords = new Set<Change>();
-  private readonly listeners = new Set<() => void>();
+  private readonly pullLoop = new RetryLoop(() => this.trackConnection(() => this.pullAndRetire()));
   private lifecycle: 'created' | 'started' | 'stopped' = 'created';
-  private connection: Connection = 'online';
   private pullTimer: ReturnType<typeof setInterval> | undefined;
-  private state: SyncState;
+  private unsubscribeFromStore: (() => void) | undefined;
 
   constructor(private readonly options: SyncClientOptions) {
     const { serverUrl, orgId, memberId, token, openStore, photos } = options;
     this.api = new ApiClient({ baseUrl: `${serverUrl}/orgs/${orgId}`, token, fetch: options.fetch });
-    this.cache = new RecordCache(openStore(formatCacheStoreId(memberId, orgId)));
-    const workStore = createEvictingStore(openStore(`work.${memberId}.${orgId}`), () => this.cache.evictStoredCopy());
-    this.queue = new CommandQueue(workStore);
-    this.drafts = new DraftStore(workStore);
+    this.cache = new RecordCache(openStore(formatCacheStoreId(memberId, orgId)), memberId);
+    this.workStore = openWorkStore(options);
+    this.work = new LocalWork(this.workStore, photos);
+    this.drafts = this.work.drafts;
+    this.view = new SyncView(this.cache, this.work.queue, memberId);
     this.sender = new CommandSender({
       api: this.api,
-      queue: this.queue,
+      queue: this.work.queue,
       photos,
-      onDelivery: (change) => this.handleDelivery(change),
+      onSent: (change) => this.view.publishResponse(change),
+      onParked: () => this.view.rebuildState(),
     });
     this.feed = new Feed({
       openSocket: () => options.openSocket(this.api.buildUrl('/feed').replace(/^http/, 'ws')),
@@ -56,24 +74,25 @@ export class SyncClient {
       onFrame: (frame) => this.handleFrame(frame),
       onConnectionChange: () => void this.exchangeChanges(),
     });
-    this.state = this.computeState();
   }
 
   getState(): SyncState {
-    return this.state;
+    return this.view.getState();
   }
 
   subscribe(listener: () => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.view.subscribe(listener);
   }
 
-  /** Starts the feed, the periodic pull and automatic retries. */
+  /** Starts the feed, the periodic pull and automatic retries, and follows other browser tabs. */
   start(): void {
     this.lifecycle = 'started';
     this.sendLoop.setRetryEnabled(true);
     this.pullLoop.setRetryEnabled(true);
     this.pullTimer = setInterval(() => void this.exchangeChanges(), PULL_INTERVAL_MS);
+    this.unsubscribeFromStore = this.workStore.subscribeToExternalWrites?.(
+      throttle(() => this.reloadQueue(), MIN_QUEUE_RELOAD_INTERVAL_MS),
+    );
     void this.syncNow();
   }
 
@@ -82,6 +101,7 @@ export class SyncClient {
     this.sendLoop.setRetryEnabled(false);
     this.pullLoop.setRetryEnabled(false);
     clearInterval(this.pullTimer);
+    this.unsubscribeFromStore?.();
     this.feed.disconnect();
   }
 
@@ -98,129 +118,130 @@ export class SyncClient {
 
   /** Queues a command and shows its effect at once. Throws if the domain refuses it or it cannot be stored. */
   dispatch(input: CommandInput, { title, photoPaths = [], draftId = null }: DispatchDetails): void {
+    const id = createRandomId();
     const queuedAt = new Date().toISOString();
     const command = parseInput(commandSchema, { ...input, action: { ...input.action, performedAt: queuedAt } });
-    const entry = { id: createRandomId(), queuedAt, command, title, photoPaths, draftId };
+    const replay = this.view.getReplay();
+    let record: CommandRecord | undefined;
     try {
-      replayEntry(this.state.tables, entry, this.options.memberId);
+      record = replay.predictRecord({ id, queuedAt, command });
     } catch (error) {
       // A row paged from the server is not in the tables, so only the server can check the command.
       if (!(error instanceof NotFoundError)) throw error;
     }
-    this.queue.addEntry(entry);
-    this.handleQueueEdit();
+
+    const fields = record && 'values' in command.action ? replay.getPinnedFields(record) : [];
+    this.work.queue.addEntry({ id, queuedAt, command, title, fields, photoPaths, draftId });
+    if (replay.parkedRecordIds.has(command.recordId)) this.work.removeSupersededEntries(command);
+    if (record) replay.setRecord(command, record);
+    this.view.schedulePublish();
+    void this.sendLoop.requestRun();
   }
 
+  /** Sends a parked command again, with those that depend on it. */
   retryEntry(entryId: string): void {
-    this.queue.setDelivery(entryId, { state: 'waiting' });
-    this.handleQueueEdit();
+    const { queue } = this.work;
+    for (const { id } of queue.listEntryWithDependents(entryId)) queue.setDelivery(id, { state: 'waiting' });
+    this.view.invalidateReplay();
+    this.view.schedulePublish();
+    void this.sendLoop.requestRun();
   }
 
-  /** Removes a command. Its draft and photos stay. */
+  countDependentEntries(entryId: string): number {
+    return this.work.queue.listEntryWithDependents(entryId).slice(1).length;
+  }
+
+  /** Removes a command and those that depend on it. Their drafts stay for as long as they can be used. */
   discardEntry(entryId: string): void {
-    this.queue.removeEntry(entryId);
-    this.handleQueueEdit();
+    const { queue } = this.work;
+    for (const { id } of queue.listEntryWithDependents(entryId).reverse()) queue.removeEntry(id);
+    this.view.rebuildState();
+  }
+
+  /** Call before storing a photo on the device. It is deleted once no draft or command cites it. */
+  registerPhoto(path: string): void {
+    this.work.registerPhoto(path);
   }
 
   /** Adds a record fetched outside the feed to the tables, so that commands replay over it. Returns its release. */
   holdRecord(change: Change): () => void {
-    const heldRecord = { ...change };
-    this.heldRecords.add(heldRecord);
-    this.publishState();
-    return () => {
-      this.heldRecords.delete(heldRecord);
-      this.publishState();
-    };
+    return this.view.holdRecord(change);
   }
 
   private async exchangeChanges(): Promise<void> {
     await Promise.all([this.sendLoop.requestRun(), this.pullLoop.requestRun()]);
   }
 
+  private reloadQueue(): void {
+    if (this.work.queue.reloadEntries()) this.view.rebuildState();
+  }
+
   private async sendQueue(): Promise<void> {
     const { runExclusive, memberId, orgId } = this.options;
     let deliveredCount = 0;
     await runExclusive(`send.${memberId}.${orgId}`, async () => {
+      this.reloadQueue();
       while (this.lifecycle !== 'stopped' && (await this.sender.sendNextEntry())) deliveredCount++;
     });
     if (deliveredCount > 0) await this.pullLoop.requestRun();
   }
 
-  private async pull(): Promise<void> {
+  private async pullAndRetire(): Promise<void> {
     const startCursor = this.cache.position?.cursor;
-    const result = await pullChanges(this.api, startCursor);
+    const sentEntries = this.work.queue.listEntries().filter(isSent).slice(0, MAX_CONFIRMED_KEY_COUNT);
+    const sentKeys = sentEntries.map(({ id }) => id);
+    const page = await pullChanges(this.api, startCursor, sentKeys);
     // A response that arrives after sign-out must not refill the cache.
     if (this.lifecycle === 'stopped') return;
-    this.applyPullResult(result);
-    if (result.position.cursor !== startCursor) this.feed.sendSubscription();
-  }
 
-  private applyPullResult({ changes, position, isSnapshot }: PullResult): void {
-    if (isSnapshot) this.cache.replaceAll(changes, position);
-    else this.cache.applyChanges(changes, position);
-    this.retireEntries(position.version);
-    this.connection = 'online';
-    this.publishState();
-  }
-
-  /** Removes the commands whose effect the cache now holds. The entry goes last, so a crash repeats the clean-up. */
-  private retireEntries(cachedVersion: number): void {
-    for (const { id, delivery, draftId, photoPaths } of this.queue.listEntries()) {
-      if (delivery.state !== 'sent' || delivery.version > cachedVersion) continue;
-      if (draftId) this.drafts.deleteDraft(draftId);
-      for (const path of photoPaths) void this.options.photos.deletePhoto(path);
-      this.queue.removeEntry(id);
+    this.applyPage(page);
+    for (const entry of sentEntries) {
+      if (page.confirmedKeys?.includes(entry.id)) this.work.retireEntry(entry);
+      // The receipt is gone, so the database was restored to a time before this command.
+      else this.retryEntry(entry.id);
     }
+    this.view.publishState();
+    this.deleteUnusedWorkOnce();
+    if (page.nextCursor !== startCursor) this.feed.sendSubscription();
+    if (sentEntries.length === MAX_CONFIRMED_KEY_COUNT) void this.pullLoop.requestRun();
+  }
+
+  private readonly deleteUnusedWorkOnce = once(() => {
+    const now = new Date().toISOString();
+    this.work.deleteUnusedDrafts(this.getState().tables, now);
+    void this.work.deleteUnusedPhotos(now);
+  });
+
+  private applyPage({ items, fromCursor, nextCursor, version, retainedSince }: ChangePage): void {
+    const position = { cursor: nextCursor, version };
+    if (fromCursor === null) this.cache.replaceAll(items, position);
+    else this.cache.applyChanges(items, position, retainedSince);
+    this.view.connection = 'online';
+    this.view.rebuildState();
   }
 
   private handleFrame(frame: ServerFrame): void {
-    if (frame.type === 'changes' && frame.fromCursor === this.cache.position?.cursor && !this.pullLoop.isRunning()) {
-      const position = { cursor: frame.nextCursor, version: frame.version };
-      this.applyPullResult({ changes: frame.items, position, isSnapshot: false });
-    } else {
-      void this.pullLoop.requestRun();
-    }
-  }
-
-  private handleDelivery(change: Change | undefined): void {
-    for (const heldRecord of this.heldRecords) {
-      if (heldRecord.id === change?.id) heldRecord.record = change.record;
-    }
-    this.publishState();
-  }
-
-  private handleQueueEdit(): void {
-    this.publishState();
-    void this.sendLoop.requestRun();
+    const fitsCache = frame.type === 'changes' && frame.fromCursor === this.cache.position?.cursor;
+    if (fitsCache && !this.pullLoop.isRunning()) this.applyPage(frame);
+    else void this.pullLoop.requestRun();
   }
 
   /** Runs `operation` and returns whether it succeeded. A failed request updates `connection`. */
   private async trackConnection(operation: () => Promise<void>): Promise<boolean> {
+    const { view } = this;
     try {
       await operation();
       return true;
     } catch (error) {
-      if (error instanceof UnreachableError) this.connection = 'offline';
+      if (error instanceof StorageFullError) return false;
+      if (error instanceof UnreachableError) view.connection = 'offline';
       else if (!(error instanceof ProblemError)) throw error;
-      else if (error.status === 401) this.connection = 'unauthenticated';
-      else if (error.code === NOT_A_MEMBER_CODE) this.connection = 'not-a-member';
+      else if (error.status === 401) view.connection = 'unauthenticated';
+      else if (error.code === NOT_A_MEMBER_CODE) view.connection = 'not-a-member';
 
-      if (this.connection === 'not-a-member') this.cache.clear();
-      this.publishState();
+      if (view.connection === 'not-a-member') this.cache.clear();
+      view.rebuildState();
       return false;
     }
-  }
-
-  private computeState(): SyncState {
-    const cachedTables = this.cache.tables;
-    const uncachedRecords = [...this.heldRecords].filter(({ kind, id }) => !cachedTables[kind].has(id));
-    const queue = this.queue.listEntries();
-    const tables = replayQueue(applyChanges(cachedTables, uncachedRecords), queue, this.options.memberId);
-    return { tables, cachedTables, queue, connection: this.connection, version: this.cache.position?.version ?? 0 };
-  }
-
-  private publishState(): void {
-    this.state = this.computeState();
-    for (const listener of this.listeners) listener();
   }
 }

@@ -1,15 +1,22 @@
 import { NOT_A_MEMBER_CODE, ProblemError } from '@trm/domain/errors';
 import { VERSION_HEADER, type Change } from '@trm/domain/sync/changes';
-import { describeRequest, type CommandRecord } from '@trm/domain/sync/commands';
+import { describeRequest, type Command, type CommandRecord } from '@trm/domain/sync/commands';
 import { recordSchemas } from '@trm/domain/sync/records';
-import type { ApiClient } from './api-client';
-import { listUnblockedEntries, type CommandQueue, type QueueEntry } from './queue';
+import { UnreachableError, type ApiClient } from './api-client';
+import type { CommandQueue } from './queue';
+import { isWaiting, type Delivery, type QueueEntry } from './queue-entry';
 
-const MAX_SERVER_ERROR_COUNT = 5;
+export const MAX_SERVER_ERROR_COUNT = 5;
+
+const BLOCKED_DELIVERY: Delivery = {
+  state: 'parked',
+  code: 'blocked',
+  reason: 'This follows an earlier change that was not sent.',
+};
 
 /** The photos that wait on this device for upload, addressed by their file paths. */
 export interface PendingPhotos {
-  /** Idempotent. Rejects like an `ApiClient` request. */
+  /** Idempotent. Rejects like an `ApiClient` request, or with another error if the device cannot read the photo. */
   uploadPhoto: (path: string) => Promise<void>;
   deletePhoto: (path: string) => Promise<void>;
 }
@@ -18,8 +25,20 @@ interface SenderOptions {
   api: ApiClient;
   queue: CommandQueue;
   photos: PendingPhotos;
-  /** Called after each entry is sent, with its record, or is parked. */
-  onDelivery: (change?: Change) => void;
+  onSent: (change: Change) => void;
+  onParked: () => void;
+}
+
+/** Turns a failure to read a photo into a refusal, so that it does not hold up the rest of the queue. */
+function throwUploadError(error: unknown): never {
+  if (error instanceof ProblemError || error instanceof UnreachableError) throw error;
+  throw new ProblemError(422, 'photo-unreadable', 'A photo could not be read from this device. Add it again.');
+}
+
+/** The server does not say why a task is hidden. Tasks are never deleted, so for its assignee there is one cause. */
+function describeRefusal({ action }: Command, { code, message }: ProblemError): string {
+  const isReassigned = code === 'not-found' && (action.type === 'start' || action.type === 'submit');
+  return isReassigned ? 'This task was reassigned, so it is no longer yours.' : message;
 }
 
 export class CommandSender {
@@ -27,32 +46,40 @@ export class CommandSender {
 
   constructor(private readonly options: SenderOptions) {}
 
-  /** Sends or parks the oldest sendable entry. Returns false if there is none, and throws if it must be sent again. */
+  /** Sends or parks the oldest waiting entry. Returns false if there is none, and throws if it must be sent again. */
   async sendNextEntry(): Promise<boolean> {
-    const { queue, onDelivery } = this.options;
-    const entry = listUnblockedEntries(queue.listEntries()).find(({ delivery }) => delivery.state === 'waiting');
+    const entry = this.options.queue.listEntries().find(isWaiting);
     if (!entry) return false;
     try {
-      onDelivery(await this.sendEntry(entry));
+      await this.sendEntry(entry);
     } catch (error) {
       if (!(error instanceof ProblemError) || !this.shouldPark(entry, error)) throw error;
-      queue.setDelivery(entry.id, { state: 'parked', code: error.code, reason: error.message });
-      onDelivery();
+      this.parkEntry(entry, error);
     }
     this.serverErrorCounts.delete(entry.id);
     return true;
   }
 
-  private async sendEntry({ id, command, photoPaths }: QueueEntry): Promise<Change> {
-    const { api, queue, photos } = this.options;
-    for (const path of photoPaths) await photos.uploadPhoto(path);
+  private async sendEntry({ id, command, photoPaths }: QueueEntry): Promise<void> {
+    const { api, queue, photos, onSent } = this.options;
+    for (const path of photoPaths) await photos.uploadPhoto(path).catch(throwUploadError);
     const { body: record, headers } = await api.requestWithHeaders<CommandRecord>({
       ...describeRequest(command),
       schema: recordSchemas[command.kind],
       idempotencyKey: id,
     });
     queue.setDelivery(id, { state: 'sent', version: Number(headers.get(VERSION_HEADER)) });
-    return { kind: command.kind, id: record.id, record };
+    onSent({ kind: command.kind, id: record.id, record });
+  }
+
+  private parkEntry(entry: QueueEntry, error: ProblemError): void {
+    const { queue, onParked } = this.options;
+    const refusal: Delivery = { state: 'parked', code: error.code, reason: describeRefusal(entry.command, error) };
+    // Last to first, so that after a crash no dependent can be sent without the entry that it builds on.
+    for (const { id } of queue.listEntryWithDependents(entry.id).reverse()) {
+      queue.setDelivery(id, id === entry.id ? refusal : BLOCKED_DELIVERY);
+    }
+    onParked();
   }
 
   private shouldPark(entry: QueueEntry, { status, code }: ProblemError): boolean {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { openFeed } from '../../test/feed';
 import { test } from '../../test/fixtures';
@@ -49,6 +50,16 @@ test('a reader that polls during concurrent writes misses none', async ({ shop, 
   await pullOnce();
 
   expect(seenIds).toEqual(new Set((await writes).map(({ id }) => id)));
+});
+
+test('a pull confirms only the caller’s own committed writes', async ({ shop, ana }) => {
+  const task = await shop.createTask(ana);
+  const [ownKey, managerKey, unusedKey] = [randomUUID(), randomUUID(), randomUUID()];
+  await ana.post(`/tasks/${task.id}/start`, {}, { 'idempotency-key': ownKey });
+  await shop.manager.post(`/tasks/${task.id}/cancel`, {}, { 'idempotency-key': managerKey });
+
+  const { body } = await ana.get(`/changes?idempotencyKeys=${ownKey},${managerKey},${unusedKey}`);
+  expect(body.confirmedKeys).toEqual([ownKey]);
 });
 
 test('the feed pushes a new task', async ({ server, shop, ana }) => {

@@ -1,6 +1,7 @@
+import { addMilliseconds } from '@trm/domain/durations';
 import type { TemplatePin } from '@trm/domain/forms/schemas';
 import type { Change, ChangePage } from '@trm/domain/sync/changes';
-import { RECORD_KINDS, type SyncedRecord } from '@trm/domain/sync/records';
+import { CACHE_RETENTION_MS, RECORD_KINDS, type SyncedRecord } from '@trm/domain/sync/records';
 import { decodeCursor, encodeCursor } from '../db/pagination';
 import type { ReadContext } from '../db/selection';
 import { loadPinnedVersions } from '../forms/queries';
@@ -87,5 +88,6 @@ export async function readChanges(context: ReadContext, cursor: string | undefin
     nextCursor: encodeCursor(changeSet.position),
     version: changeSet.position.version,
     hasMore: changeSet.hasMore,
+    retainedSince: addMilliseconds(context.now, -CACHE_RETENTION_MS),
   };
 }

@@ -3,6 +3,7 @@ import { changePageSchema, changesQuerySchema } from '@trm/domain/sync/changes';
 import { getReadContext, orgParamsSchema, type App } from '../http/routing';
 import { FeedConnection } from './feed-connection';
 import { readChanges } from './queries';
+import { listConfirmedKeys } from './receipts';
 
 export function registerChangeRoutes(app: App): void {
   app.get(
@@ -16,7 +17,13 @@ export function registerChangeRoutes(app: App): void {
         response: { 200: changePageSchema },
       },
     },
-    (request) => readChanges(getReadContext(request), request.query.cursor),
+    async (request) => {
+      const context = getReadContext(request);
+      const { cursor, idempotencyKeys } = request.query;
+      // Read before the changes, so that the last page includes the effect of every confirmed write.
+      const confirmedKeys = idempotencyKeys && (await listConfirmedKeys(context, idempotencyKeys));
+      return { ...(await readChanges(context, cursor)), confirmedKeys };
+    },
   );
 
   app.get(

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { problemSchema } from '../errors';
 import { recordKindSchema, type SyncedRecord } from './records';
 
+export const MAX_CONFIRMED_KEY_COUNT = 100;
+
 const cursorSchema = z.string().max(1000);
 
 export const changeSchema = z.object({
@@ -20,10 +22,20 @@ export const changePageSchema = z.object({
   nextCursor: z.string(),
   version: z.int().describe('The organisation version that `nextCursor` has reached'),
   hasMore: z.boolean(),
+  retainedSince: z.string().describe('Notifications and finished records up to this instant have left the cache'),
+  confirmedKeys: z.array(z.string()).optional().describe('Those of `idempotencyKeys` whose write has committed'),
 });
 export type ChangePage = z.infer<typeof changePageSchema>;
 
-export const changesQuerySchema = z.object({ cursor: cursorSchema.optional() });
+export const changesQuerySchema = z.object({
+  cursor: cursorSchema.optional(),
+  idempotencyKeys: z
+    .string()
+    .describe('Comma-separated UUID keys of the caller’s writes, to detect any that a database restore has undone')
+    .transform((keys) => keys.split(','))
+    .pipe(z.array(z.guid()).max(MAX_CONFIRMED_KEY_COUNT))
+    .optional(),
+});
 
 /** Sent by the client when the socket opens, and again whenever a pull moves its cursor. */
 export const subscribeFrameSchema = z.object({ token: z.string().max(200), cursor: cursorSchema.nullish() });

@@ -1,0 +1,72 @@
+import { RECORD_KINDS, type RecordKind, type RecordTables, type SyncedRecord } from '@trm/domain/sync/records';
+import { getStoragePriority, STORAGE_PRIORITIES } from './cache-policy';
+import { packJson, unpackJson } from './packed-json';
+import { createEvictingStore, listKeys, type KeyValueStore } from './storage';
+
+// Raise the number when the packing or a record's shape changes. Devices then ignore older shards and take a snapshot.
+const KEY_PREFIX = 'records-1/';
+const BUCKET_COUNT = 64;
+
+/** Records that are stored under one key. Keys sort by priority, most important first. */
+export interface Shard {
+  kind: RecordKind;
+  records: SyncedRecord[];
+}
+
+function formatShardKey(kind: RecordKind, recordId: string, priority: number): string {
+  // The last digits of a UUID are random.
+  const bucket = priority === STORAGE_PRIORITIES.reference ? 0 : parseInt(recordId.slice(-2), 16) % BUCKET_COUNT;
+  return `${KEY_PREFIX}${priority}/${kind}/${bucket}`;
+}
+
+/** Returns the shards of `tables` in key order. */
+export function splitIntoShards(tables: RecordTables, memberId: string | undefined): Map<string, Shard> {
+  const shards = new Map<string, Shard>();
+  for (const kind of RECORD_KINDS) {
+    for (const record of tables[kind].values()) {
+      const key = formatShardKey(kind, record.id, getStoragePriority(kind, record, memberId));
+      const shard = shards.get(key);
+      if (shard) shard.records.push(record);
+      else shards.set(key, { kind, records: [record] });
+    }
+  }
+  return new Map([...shards].sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1)));
+}
+
+/** Compares by identity, since a change replaces its record. */
+export function hasSameRecords({ records }: Shard, other: Shard | undefined): boolean {
+  return records.length === other?.records.length && records.every((record, index) => record === other.records[index]);
+}
+
+export function listShardKeys(store: KeyValueStore): string[] {
+  return listKeys(store, KEY_PREFIX).sort();
+}
+
+/** Returns undefined if the shard is absent or corrupt. */
+export function readShard(store: KeyValueStore, key: string): Shard | undefined {
+  try {
+    return unpackJson(store.getString(key) ?? '') as Shard;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Removes the least important shard whose key sorts after `afterKey`. Returns whether there was one. */
+export function evictShard(store: KeyValueStore, afterKey = ''): boolean {
+  const lastKey = listShardKeys(store).at(-1);
+  if (lastKey === undefined || lastKey <= afterKey) return false;
+  store.remove(lastKey);
+  return true;
+}
+
+/** Evicts less important shards to make room. Returns false if that is not enough, leaving none from `key` on. */
+export function writeShard(store: KeyValueStore, key: string, shard: Shard): boolean {
+  const packedShard = packJson(shard);
+  try {
+    createEvictingStore(store, () => evictShard(store, key)).set(key, packedShard);
+    return true;
+  } catch {
+    store.remove(key);
+    return false;
+  }
+}
