@@ -2,9 +2,11 @@ import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { validateAnswer } from '@trm/domain/forms/answers';
 import type { FormField } from '@trm/domain/forms/schemas';
 import type { Draft } from '@trm/sync/drafts';
+import { useAtomValue } from 'jotai';
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useScrollToFirstError } from '../../ui/field-errors';
 import { Column } from '../../ui/layout';
+import { pendingCapturesAtom } from '../photos/pending-captures';
 import { AnswerInput } from './AnswerInput';
 import { createEntries, getAnswer, toDraft, toSubmission, type FormEntry, type Submission } from './form-entries';
 
@@ -28,6 +30,7 @@ const ENTRY_VALIDATORS = {
 
 /** The editable form of a task or a request, and the builder's preview. */
 export function ResponseForm({ ref, fields, initialDraft, onDraftChange }: ResponseFormProps): ReactNode {
+  const pendingCaptures = useAtomValue(pendingCapturesAtom);
   const [defaultValues] = useState(() => ({ entries: createEntries(fields, initialDraft) }));
   const [blockedCount, setBlockedCount] = useState(0);
   useScrollToFirstError(blockedCount);
@@ -43,6 +46,7 @@ export function ResponseForm({ ref, fields, initialDraft, onDraftChange }: Respo
 
   useImperativeHandle(ref, () => ({
     validateAnswers: async () => {
+      if (!(await pendingCaptures.waitForCaptures())) return null;
       await form.handleSubmit();
       return form.state.isValid ? toSubmission(form.state.values.entries) : null;
     },

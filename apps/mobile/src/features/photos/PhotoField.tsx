@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { formatFilePath } from '@trm/domain/files/paths';
 import { MAX_PHOTOS_PER_FIELD } from '@trm/domain/forms/schemas';
+import { useAtomValue } from 'jotai';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
@@ -11,9 +12,11 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { FieldFrame, type FieldFrameProps } from '../../ui/FieldFrame';
 import { Column, layoutStyles, Row } from '../../ui/layout';
+import { useSyncClient } from '../sync/client';
 import { useActor } from '../sync/records';
 import { AttachedPhoto } from './AttachedPhoto';
 import { PhotoAccessDeniedError, pickPhotos, shrinkPhoto, type PhotoSource } from './capture';
+import { pendingCapturesAtom } from './pending-captures';
 
 const SOURCES = [
   { source: 'camera', label: 'Take photo', icon: Camera },
@@ -44,16 +47,23 @@ interface PhotoFieldProps extends FieldFrameProps {
 export function PhotoField({ paths, onChange, ...frameProps }: PhotoFieldProps): ReactNode {
   const { photoStore } = useServices();
   const { orgId } = useActor();
+  const client = useSyncClient();
+  const pendingCaptures = useAtomValue(pendingCapturesAtom);
   const remainingCount = MAX_PHOTOS_PER_FIELD - paths.length;
+
+  async function addPhotos(source: PhotoSource): Promise<void> {
+    for (const photo of await pickPhotos(source, remainingCount)) {
+      const fileId = createRandomId();
+      const path = formatFilePath({ orgId, fileId });
+      // In this order, so that after a crash no photo is unowned and no draft cites a missing one.
+      client.registerPhoto(path);
+      await photoStore.savePhoto(fileId, await shrinkPhoto(photo));
+      onChange((currentPaths) => [...currentPaths, path]);
+    }
+  }
+
   const capture = useMutation({
-    mutationFn: async (source: PhotoSource) => {
-      for (const photo of await pickPhotos(source, remainingCount)) {
-        const fileId = createRandomId();
-        // Stored before the draft cites it, so that a draft never refers to a missing photo.
-        await photoStore.savePhoto(fileId, await shrinkPhoto(photo));
-        onChange((currentPaths) => [...currentPaths, formatFilePath({ orgId, fileId })]);
-      }
-    },
+    mutationFn: (source: PhotoSource) => pendingCaptures.trackCapture(addPhotos(source)),
   });
 
   return (

@@ -2,11 +2,10 @@ import { useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { formatCount } from '../../ui/locale';
-import { queueAtom, useSyncClient } from '../sync/client';
+import { queueAtom } from '../sync/client';
 import { signOutAtom } from './session';
 
 export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
-  const client = useSyncClient();
   const signOut = useSetAtom(signOutAtom);
   const unsentCount = useAtomValue(queueAtom).filter(({ delivery }) => delivery.state !== 'sent').length;
   const message =
@@ -14,18 +13,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactNode {
       ? `You have ${formatCount(unsentCount, 'unsent change')}. Unsent work stays on this device until you sign in here again.`
       : 'You’ll need a new e-mailed code to sign in again.';
 
-  const confirmSignOut = (): void => {
-    // Stopped first, so that no response refills the cache after it is cleared.
-    client.stop();
-    signOut();
-  };
   return (
-    <ConfirmDialog
-      title="Sign out?"
-      message={message}
-      confirmLabel="Sign out"
-      onConfirm={confirmSignOut}
-      onClose={onClose}
-    />
+    <ConfirmDialog title="Sign out?" message={message} confirmLabel="Sign out" onConfirm={signOut} onClose={onClose} />
   );
 }

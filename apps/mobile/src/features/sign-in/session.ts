@@ -1,32 +1,37 @@
-import { sessionSchema } from '@trm/domain/sign-in/schemas';
 import { ApiClient } from '@trm/sync/api-client';
-import { formatCacheStoreId, readJson } from '@trm/sync/storage';
 import { noop, union } from 'es-toolkit';
 import { atom } from 'jotai';
 import { atomWithDefault } from 'jotai/utils';
 import { z } from 'zod';
 import { servicesAtom } from '../../services';
+import { SessionStore, type DeviceSession } from './session-store';
 
-const SESSION_KEY = 'session';
+const sessionStoreAtom = atom((get) => new SessionStore(get(servicesAtom).openStore));
+const loadedSessionAtom = atomWithDefault((get) => get(sessionStoreAtom).readSession());
 
-const deviceSessionSchema = sessionSchema.extend({
-  /** The open organisation; null while one is being chosen. */
-  orgId: z.string().nullable(),
-  /** Every organisation opened in this session, so that sign-out can clear each cache. */
-  openedOrgIds: z.array(z.string()),
-});
-type DeviceSession = z.infer<typeof deviceSessionSchema>;
-
-const sessionStoreAtom = atom((get) => get(servicesAtom).openStore('session'));
-const loadedSessionAtom = atomWithDefault(
-  (get) => deviceSessionSchema.safeParse(readJson(get(sessionStoreAtom), SESSION_KEY)).data ?? null,
+/** `loadedSessionAtom`, which while mounted follows a sign-in or sign-out in another browser tab. */
+const sharedSessionAtom = atom(
+  (get) => get(loadedSessionAtom),
+  (get, set) => {
+    const sessionStore = get(sessionStoreAtom);
+    return sessionStore.subscribeToExternalWrites(() => {
+      const session = get(loadedSessionAtom);
+      const storedSession = sessionStore.readSession();
+      // The token is compared, because each tab may have its own organisation open.
+      if (storedSession?.token === session?.token) return;
+      set(loadedSessionAtom, storedSession);
+      // This tab may have written to a cache after the other one cleared it.
+      if (session && session.memberId !== storedSession?.memberId) sessionStore.clearCaches(session);
+    });
+  },
 );
+sharedSessionAtom.onMount = (subscribe) => subscribe();
 
 export const sessionAtom = atom(
-  (get) => get(loadedSessionAtom),
+  (get) => get(sharedSessionAtom),
   (get, set, session: DeviceSession | null) => {
-    if (session) get(sessionStoreAtom).set(SESSION_KEY, JSON.stringify(session));
-    else get(sessionStoreAtom).remove(SESSION_KEY);
+    if (session) get(sessionStoreAtom).saveSession(session);
+    else get(sessionStoreAtom).clearSession();
     set(loadedSessionAtom, session);
     set(sessionNoticeAtom, null);
   },
@@ -46,23 +51,14 @@ export const openOrganisationAtom = atom(null, (get, set, orgId: string | null) 
   if (session) set(sessionAtom, { ...session, orgId, openedOrgIds: union(session.openedOrgIds, orgId ? [orgId] : []) });
 });
 
-/** Forgets the token and the cached records. Queues and drafts stay for the member's return. */
-const clearSessionAtom = atom(null, (get, set) => {
-  const session = get(sessionAtom);
-  if (!session) return;
-  for (const orgId of session.openedOrgIds)
-    get(servicesAtom).openStore(formatCacheStoreId(session.memberId, orgId)).clearAll();
-  set(sessionAtom, null);
-});
-
 export const signOutAtom = atom(null, (get, set) => {
   // Offline, the token cannot be ended on the server. It is deleted here and expires there.
   get(accountApiAtom).request({ method: 'DELETE', path: '/auth/session', schema: z.undefined() }).catch(noop);
-  set(clearSessionAtom);
+  set(sessionAtom, null);
 });
 
 export const expireSessionAtom = atom(null, (_get, set) => {
-  set(clearSessionAtom);
+  set(sessionAtom, null);
   set(sessionNoticeAtom, 'You’ve been signed out. Sign in again, and any unsent work will be sent.');
 });
 

@@ -6,7 +6,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { Button } from '../../ui/Button';
 import { LoadingState } from '../../ui/states';
-import { expireSessionAtom, loseMembershipAtom, signOutAtom } from '../sign-in/session';
+import { expireSessionAtom, loseMembershipAtom, sessionAtom, signOutAtom } from '../sign-in/session';
 import { WelcomeLayout } from '../sign-in/WelcomeLayout';
 import { connectionAtom, syncStateAtom, useSyncClient } from './client';
 import { isCacheUsableAtom } from './records';
@@ -20,19 +20,23 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 const versionAtom = atom((get) => get(syncStateAtom).version);
 
 function useRunSyncClient(): void {
+  const store = useStore();
   const client = useSyncClient();
   useEffect(() => {
     client.start();
+    // Stopped without waiting for a render, so that no response refills the cache after sign-out has cleared it.
+    const unsubscribeFromSession = store.sub(sessionAtom, () => client.stop());
     const unsubscribeFromNetwork = NetInfo.addEventListener(() => void client.syncNow());
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void client.syncNow();
     });
     return () => {
+      unsubscribeFromSession();
       unsubscribeFromNetwork();
       appStateSubscription.remove();
       client.stop();
     };
-  }, [client]);
+  }, [store, client]);
 }
 
 /** Refetches server data when the cache advances, and forgets it when the member leaves. */
@@ -51,8 +55,7 @@ function useRefreshServerData(): void {
   }, [store, queryClient]);
 }
 
-/** Runs the sync client, and renders `children` once the cache knows the member and the organisation. */
-export function SyncGate({ children }: PropsWithChildren): ReactNode {
+function SessionSyncGate({ children }: PropsWithChildren): ReactNode {
   const client = useSyncClient();
   const connection = useAtomValue(connectionAtom);
   const isCacheUsable = useAtomValue(isCacheUsableAtom);
@@ -75,4 +78,10 @@ export function SyncGate({ children }: PropsWithChildren): ReactNode {
       <Button variant="text" label="Sign out" onPress={signOut} />
     </WelcomeLayout>
   );
+}
+
+/** Runs the sync client, and renders `children` once the cache knows the member and the organisation. */
+export function SyncGate({ children }: PropsWithChildren): ReactNode {
+  // The key discards one member's screens when somebody else signs in from another browser tab.
+  return <SessionSyncGate key={useAtomValue(sessionAtom)?.memberId}>{children}</SessionSyncGate>;
 }

@@ -1,4 +1,5 @@
 import { SyncClient } from '@trm/sync/client';
+import { isParked, isWaiting } from '@trm/sync/queue-entry';
 import { atom, useAtomValue } from 'jotai';
 import { servicesAtom } from '../../services';
 import { photoUploaderAtom } from '../photos/uploader';
@@ -9,8 +10,7 @@ export const syncClientAtom = atom((get) => {
   if (!session?.orgId) throw new Error('syncClientAtom was read without a session that has an orgId');
   const { serverUrl, openStore, runExclusive } = get(servicesAtom);
   return new SyncClient({
-    token: session.token,
-    memberId: session.memberId,
+    ...session,
     orgId: session.orgId,
     serverUrl,
     openStore,
@@ -33,6 +33,9 @@ const currentStateAtomAtom = atom((get) => {
 export const syncStateAtom = atom((get) => get(get(currentStateAtomAtom)));
 export const connectionAtom = atom((get) => get(syncStateAtom).connection);
 export const queueAtom = atom((get) => get(syncStateAtom).queue);
+export const waitingEntriesAtom = atom((get) => get(queueAtom).filter(isWaiting));
+export const parkedEntriesAtom = atom((get) => get(queueAtom).filter(isParked));
+export const omittedCountsAtom = atom((get) => get(syncStateAtom).omittedCounts);
 
 export function useSyncClient(): SyncClient {
   return useAtomValue(syncClientAtom);

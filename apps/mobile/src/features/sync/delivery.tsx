@@ -1,4 +1,4 @@
-import type { QueueEntry } from '@trm/sync/queue';
+import type { QueueEntry } from '@trm/sync/queue-entry';
 import { isEqual } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import { selectAtom } from 'jotai/utils';
@@ -6,8 +6,10 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useMemo, type ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
+import { Section } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
-import { queueAtom, useSyncClient } from './client';
+import { parkedEntriesAtom, queueAtom, useSyncClient } from './client';
+import { QueuedInput } from './QueuedInput';
 
 /** The oldest command on `recordId` that the server has not confirmed. */
 function useUnconfirmedEntry(recordId: string): QueueEntry | undefined {
@@ -38,4 +40,17 @@ export function RefusalBanner({ recordId }: { recordId: string }): ReactNode {
   if (entry?.delivery.state !== 'parked') return null;
   const action = { label: 'Retry', onPress: () => client.retryEntry(entry.id) };
   return <Banner tone="danger" title="Not sent" message={entry.delivery.reason} action={action} />;
+}
+
+/** Shows the answers of a refused submission on `recordId`, or `fallback` if there is none. */
+export function RefusedAnswers({ recordId, fallback }: { recordId: string; fallback: ReactNode }): ReactNode {
+  const entry = useAtomValue(parkedEntriesAtom).find(
+    ({ command, fields }) => command.recordId === recordId && fields.length > 0,
+  );
+  if (!entry) return fallback;
+  return (
+    <Section title={`Your answers to ${entry.title}`}>
+      <QueuedInput entry={entry} />
+    </Section>
+  );
 }

@@ -1,5 +1,6 @@
 import { listPhotoPaths } from '@trm/domain/forms/answers';
 import { canPerformTaskAction } from '@trm/domain/tasks/permissions';
+import { formatTaskDraftId } from '@trm/sync/drafts';
 import { useRef, type ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -22,8 +23,8 @@ export function CompleteTaskView({ task, form: { name, fields }, onBack }: TaskV
 
   // A returned task starts from its last answers, unless they were a former assignee's.
   const lastAttempt = task.attempts.at(-1);
-  const draftId = `task/${task.id}/${task.attempt + 1}`;
-  const { initialDraft, saveDraft, saveError } = useDraft(
+  const draftId = formatTaskDraftId(task);
+  const { initialDraft, revision, saveDraft, saveError } = useDraft(
     draftId,
     lastAttempt?.submittedById === actor.id ? lastAttempt : undefined,
   );
@@ -59,7 +60,13 @@ export function CompleteTaskView({ task, form: { name, fields }, onBack }: TaskV
     <TaskLayout task={task} onBack={onBack} footer={footer}>
       {hasForm && (
         <Section title={name}>
-          <ResponseForm ref={formRef} fields={fields} initialDraft={initialDraft} onDraftChange={saveDraft} />
+          <ResponseForm
+            key={revision}
+            ref={formRef}
+            fields={fields}
+            initialDraft={initialDraft}
+            onDraftChange={saveDraft}
+          />
         </Section>
       )}
     </TaskLayout>

@@ -6,7 +6,7 @@ import { layoutStyles } from '../../ui/layout';
 import { goBack, Screen } from '../../ui/Screen';
 import { ErrorState, LoadingState } from '../../ui/states';
 import { usePinnedForm } from '../forms/use-pinned-form';
-import { RefusalBanner } from '../sync/delivery';
+import { RefusalBanner, RefusedAnswers } from '../sync/delivery';
 import { useActor } from '../sync/records';
 import { useLoadedRecord } from '../sync/server-data';
 import { CompleteTaskView } from './CompleteTaskView';
@@ -28,7 +28,10 @@ export function TaskDetail({ taskId, onBack }: { taskId: string; onBack: (() => 
     return (
       <Screen title="Task" onBack={onBack}>
         <RefusalBanner recordId={taskId} />
-        {error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}
+        <RefusedAnswers
+          recordId={taskId}
+          fallback={error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}
+        />
       </Screen>
     );
   }
