@@ -43,6 +43,8 @@ export const test = baseTest.extend<{ shop: Shop; ana: ShopMember; openApp: Open
         viewport: VIEWPORTS.tablet,
         locale: 'en-GB',
         timezoneId: 'Europe/London',
+        // Precaching every file would slow down each test. Tests of offline starts allow it.
+        serviceWorkers: 'block',
         storageState: member ? createStorageState(server.url, member) : undefined,
         ...options,
       });
