@@ -1,5 +1,4 @@
-import { addMilliseconds, DAY_MS } from '@trm/domain/durations';
-import { getDatePart } from '@trm/domain/requests/date-ranges';
+import { DAY_MS } from '@trm/domain/durations';
 import { requireSuccess } from '@trm/server/test/http';
 import { createImage } from '@trm/server/test/photos';
 import { createApprovedLeave, getRequestType, postLeave, postPettyCash, setApprovers } from '@trm/server/test/requests';
@@ -14,10 +13,12 @@ import {
   getRow,
   getTaskDetail,
   getText,
+  openDestination,
   openSetting,
   openTab,
   pressButton,
   selectOption,
+  selectOptions,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { checkScreen } from './support/screens';
@@ -28,7 +29,6 @@ const getRequestDetail = (page) => page.getByRole('region', { name: 'Request', e
 const getTab = (page, name: string) => page.getByRole('tab', { name });
 const chooseType = (page, name: string) => page.getByRole('radio', { name }).click();
 const listRequests = async (member) => (await member.get('/requests')).body.items;
-const getRelativeDate = (dayCount: number) => getDatePart(addMilliseconds(new Date().toISOString(), dayCount * DAY_MS));
 
 async function pickDate(page, fieldLabel: string, calendarDate: string) {
   await pressButton(page, new RegExp(`^${fieldLabel}:`));
@@ -58,12 +58,14 @@ test('acceptance check 10: petty cash of 0 is refused, and 12.50 is approved', a
   await expect(getTab(manager, 'Approvals')).toHaveText('Approvals0');
 
   await expect(getText(getRequestDetail(staff), 'Approved')).toBeVisible();
-  // INBOX
+  await openDestination(staff, 'Inbox');
+  await expect(getRow(staff, 'Maria approved your request')).toContainText('Petty cash, 12.50 GBP');
 });
 
 test('acceptance check 11: leave that ends before it starts cannot be submitted', async ({ ana, openApp }) => {
-  const [endDate, startDate] = [getRelativeDate(1), getRelativeDate(2)];
+  const [endDate, startDate] = ['2040-03-10', '2040-03-11'];
   const page = await openApp(ana, '/requests/new', { timezoneId: 'Pacific/Auckland' });
+  await page.clock.setSystemTime('2040-03-05T12:00:00Z');
   await chooseType(page, 'Leave');
   await pickDate(page, 'Start date', startDate);
   await pickDate(page, 'End date', endDate);
@@ -221,6 +223,13 @@ test('a task due during its assignee’s leave is marked until it is reassigned'
   await expect(getDialog(page).getByRole('status')).toBeHidden();
   await pressButton(getDialog(page), 'Reassign');
   await expect(getText(page, 'Assignee on leave')).toHaveCount(0);
+});
+
+test('a new task warns of an assignee who is on leave on its due date', async ({ shop, ana, openApp }) => {
+  await createApprovedLeave(shop, ana, '2020-01-01', '2140-03-07');
+  const page = await openApp(shop.manager, '/tasks/new');
+  await selectOptions(page, 'Assignee', ['Ana', 'Maria']);
+  await expect(getText(page, /^Ana: .* 1 Jan 2020 to .* 7 Mar 2140$/)).toBeVisible();
 });
 
 test('an admin adds a request type with ordered approvers', async ({ shop, openApp }) => {

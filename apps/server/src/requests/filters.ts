@@ -16,19 +16,18 @@ function compareDate(dateColumn: 'startDate' | 'endDate', operator: '>=' | '<=',
   );
 }
 
+// Separate `exists` clauses, because PostgreSQL can hash each of them once instead of running it for every request.
 function matchesSearch(search: string): Expression<SqlBool> {
-  return sql`exists (
-    select from (
-      select requests.amount::text
-      union all
-      select name from request_types where org_id = requests.org_id and id = requests.type_id
-      union all
-      select name from members where org_id = requests.org_id and id = requests.requester_id
-      union all
-      select answer.value #>> '{}' from responses, jsonb_each(responses.values) as answer
-      where responses.org_id = requests.org_id and parent_id = requests.id and jsonb_typeof(answer.value) = 'string'
-    ) as searchable (text)
-    where ${containsText('searchable.text', search)}
+  const hasMatchingName = containsText('name', search);
+  return sql`(
+    strpos(requests.amount::text, ${search}) > 0
+    or exists (select from request_types where org_id = requests.org_id and id = requests.type_id and ${hasMatchingName})
+    or exists (select from members where org_id = requests.org_id and id = requests.requester_id and ${hasMatchingName})
+    or exists (
+      select from responses, jsonb_each_text(responses.values) as answer
+      where org_id = requests.org_id and request_id = requests.id and request_id is not null
+        and ${containsText('answer.value', search)} and jsonb_typeof(responses.values -> answer.key) = 'string'
+    )
   )`;
 }
 

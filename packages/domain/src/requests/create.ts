@@ -22,7 +22,7 @@ export interface BuildRequestContext extends ActionContext {
 
 export function assertRequestable(requestType: RequestType | undefined): asserts requestType is RequestType {
   if (!requestType || requestType.archived) {
-    throw new ValidationError({ typeId: 'This request type is archived or does not exist. Choose another.' });
+    throw new ValidationError({ typeId: 'This request type is archived or does not exist.' });
   }
 }
 

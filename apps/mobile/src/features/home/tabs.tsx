@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { ownRequestsAtoms } from '../requests/list/own-requests';
 import { OwnRequestList } from '../requests/list/OwnRequestList';
 import { RequestPane } from '../requests/list/RequestPane';
+import { refusedRequestsAtom } from '../requests/refused-requests';
 import { createPermissionAtom } from '../shell/visibility';
 import { actorAtom } from '../sync/records';
 import { ownTasksAtoms } from '../tasks/list/own-tasks';
@@ -43,7 +44,9 @@ export const HOME_TABS: HomeTab[] = [
   {
     id: 'requests',
     label: 'Requests',
-    countAtom: atom((get) => get(ownRequestsAtoms.requesterId).filter(isPending).length),
+    countAtom: atom(
+      (get) => get(ownRequestsAtoms.requesterId).filter(isPending).length + get(refusedRequestsAtom).length,
+    ),
     content: <RequestPane renderList={(selection) => <OwnRequestList party="requesterId" {...selection} />} />,
   },
   {

@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { ResponseView } from '../forms/ResponseView';
 import { Timeline } from '../history/Timeline';
 import { useMemberName } from '../members/member-names';
+import { useMarkRecordRead } from '../notifications/use-mark-record-read';
 import { RefusalBanner } from '../sync/delivery';
 import { useActor } from '../sync/records';
 import { LeaveImpact } from './leave/LeaveImpact';
@@ -43,6 +44,7 @@ function RequestHeading({ request }: { request: ApprovalRequest }): ReactNode {
 }
 
 export function RequestView({ request, fields, onBack }: RequestViewProps): ReactNode {
+  useMarkRecordRead(request.id);
   const actor = useActor();
   const deciderName = useMemberName(request.decidedById);
   const canDecide = canPerformRequestAction(actor, request, 'approve');

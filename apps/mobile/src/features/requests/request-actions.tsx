@@ -1,4 +1,5 @@
-import type { RequestAction, RequestSummary } from '@trm/domain/requests/schemas';
+import { parseInput } from '@trm/domain/errors';
+import { requestActionSchema, type RequestAction, type RequestSummary } from '@trm/domain/requests/schemas';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
@@ -12,7 +13,11 @@ import { formatRequestTitle, useTypeName } from './request-text';
 function useRequestDispatch(request: RequestSummary): (action: RequestAction) => void {
   const client = useSyncClient();
   const title = formatRequestTitle(useTypeName(request.typeId), request);
-  return (action) => client.dispatch({ kind: 'request', recordId: request.id, action }, { title });
+  return (action) =>
+    client.dispatch(
+      { kind: 'request', recordId: request.id, action: parseInput(requestActionSchema, action) },
+      { title },
+    );
 }
 
 export function DecisionBar({ request }: { request: RequestSummary }): ReactNode {

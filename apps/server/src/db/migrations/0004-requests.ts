@@ -45,6 +45,7 @@ export default `
   create index on requests (org_id, decided_at);
 
   alter table responses add foreign key (org_id, request_id) references requests;
+  create index on responses (org_id, request_id) where request_id is not null;
 
   -- Approved leave. It is apart from requests because more members may read it.
   create table absences (

@@ -2,9 +2,10 @@ import { getDateRange } from '@trm/domain/requests/date-ranges';
 import type { RequestType } from '@trm/domain/requests/request-types';
 import { validateTerms } from '@trm/domain/requests/terms';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DateField } from '../../../ui/date-fields';
 import { useScrollToFirstError } from '../../../ui/field-errors';
-import { Column, layoutStyles, Row } from '../../../ui/layout';
+import { layoutStyles, Row } from '../../../ui/layout';
 import { DECIMAL_SEPARATOR } from '../../../ui/locale';
 import { NumberField } from '../../../ui/TextField';
 import { useOrganisation } from '../../sync/records';
@@ -40,8 +41,8 @@ export function TermFields({ requestType, inputs, blockedCount, onChange }: Term
         />
       )}
       {requestType.hasDateRange && (
-        <Row gap="md" style={layoutStyles.alignTop}>
-          <Column fill>
+        <Row wrap gap="md" style={layoutStyles.alignTop}>
+          <View style={styles.date}>
             <DateField
               label="Start date"
               isRequired
@@ -49,8 +50,8 @@ export function TermFields({ requestType, inputs, blockedCount, onChange }: Term
               error={shownErrors.startDate}
               onChange={(startDate) => onChange({ ...inputs, startDate, endDate: inputs.endDate || startDate })}
             />
-          </Column>
-          <Column fill>
+          </View>
+          <View style={styles.date}>
             <DateField
               label="End date"
               isRequired
@@ -59,9 +60,11 @@ export function TermFields({ requestType, inputs, blockedCount, onChange }: Term
               error={dateRange ? errors.endDate : shownErrors.endDate}
               onChange={(endDate) => onChange({ ...inputs, endDate })}
             />
-          </Column>
+          </View>
         </Row>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ date: { flexGrow: 1, flexBasis: 200 } });

@@ -6,6 +6,7 @@ import type { ListSelection } from '../../../ui/ListDetail';
 import { useNow } from '../../../ui/now';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states';
+import { useDebouncedValue } from '../../../ui/use-debounced-value';
 import { ExportButton } from '../../exports/ExportButton';
 import { useServerList } from '../../sync/server-data';
 import { toRequestFilter, UNFILTERED_CHOICES, type RequestChoices } from './filters';
@@ -19,7 +20,8 @@ function ServerRequestList({ linkFilter, ...selection }: ListSelection & { linkF
   const presetStatus = REQUEST_STATUSES.find((status) => status === linkFilter.status);
   const defaultChoices: RequestChoices = { ...UNFILTERED_CHOICES, status: presetStatus ?? 'all' };
   const [choices, setChoices] = useState(defaultChoices);
-  const query = { ...linkFilter, ...(presetStatus && { status: null }), ...toRequestFilter(choices, useNow()) };
+  const chosenFilter = toRequestFilter({ ...choices, search: useDebouncedValue(choices.search) }, useNow());
+  const query = { ...linkFilter, ...(presetStatus && { status: null }), ...chosenFilter };
   const requests = useServerList({ path: '/requests', query, schema: requestSchema });
 
   return (

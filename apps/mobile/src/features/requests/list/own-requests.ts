@@ -11,6 +11,7 @@ import { orderBy, uniqBy, without } from 'es-toolkit';
 import { atom, useAtomValue, type Atom } from 'jotai';
 import { useMemo } from 'react';
 import { useNow } from '../../../ui/now';
+import { useDebouncedValue } from '../../../ui/use-debounced-value';
 import { useIsOffline } from '../../sync/client';
 import { actorAtom, tableAtoms, useActor, useTable } from '../../sync/records';
 import { useServerList, type ServerList } from '../../sync/server-data';
@@ -50,7 +51,7 @@ export function useFilteredRequests(party: RequestParty, filter: RequestFilter):
   const decidedTo = addMilliseconds(startOfDay(useNow()).toISOString(), 2 * DAY_MS - CACHE_RETENTION_MS);
   const olderRequests = useServerList({
     path: '/requests',
-    query: { ...filter, [party]: actor.id, decidedTo },
+    query: { ...filter, [party]: actor.id, decidedTo, search: useDebouncedValue(filter.search) },
     schema: requestSchema,
     enabled: finishedStatuses.length > 0 && !isOffline,
   });
