@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@trm/domain/durations';
+import { MAX_PAGE_SIZE } from '@trm/domain/pagination';
 import { requireSuccess } from '@trm/server/test/http';
 import { createSite } from '@trm/server/test/sites';
 import { zipObject } from 'es-toolkit';
@@ -31,7 +32,9 @@ function sendToMembers(shop, members, dueAt) {
   return requireSuccess(shop.manager.post('/taskGroups', { title: TITLE, audience, dueAt, autoAccept: true }));
 }
 
-test('one check goes to 40 sites, and its answers come back', async ({ shop, openApp }) => {
+test('one check goes to 40 sites, and its answers come back', async ({ server, shop, openApp }) => {
+  // No submission may fall on a later day than the one on which the page opened.
+  server.clock.advanceBy(-HOUR_MS);
   await shop.createTemplate([FRIDGE_FIELD], 'Fridge log');
   const leads = await Promise.all(
     Array.from({ length: 40 }, async (_, index) => {
@@ -141,6 +144,25 @@ test('a group’s row counts copies that have left the cache', async ({ server, 
 
   const page = await openApp(shop.manager, '/?tab=created');
   await expect(getRow(page, TITLE)).toHaveText([/1 of 2 submitted.*1 overdue/]);
+});
+
+test('offline, a group shows its copies and disables changes to all', async ({ shop, ana, openApp }) => {
+  await sendToMembers(shop, [ana, await shop.addMember('Ben')], '2099-01-10T09:00:00Z');
+  const page = await openApp(shop.manager, '/?tab=created');
+  await expect(getRow(page, TITLE)).toBeVisible();
+  await page.context().setOffline(true);
+
+  await getRow(page, TITLE).click();
+  await expect(getButton(page, /^(Ana|Ben)/)).toHaveCount(2);
+  await expect(getButton(page, 'Cancel for all')).toBeDisabled();
+});
+
+test('a list longer than one page shows its full count, latest first', async ({ shop, ana, openApp }) => {
+  await Promise.all(Array.from({ length: MAX_PAGE_SIZE }, () => shop.createTask(ana)));
+  await shop.createTask(ana, { title: 'Count last', dueAt: '2999-01-01T09:00:00Z' });
+  const page = await openApp(await shop.addMember('Priya', ['admin']), '/tasks');
+  await expect(getText(page, `${MAX_PAGE_SIZE + 1} tasks`)).toBeVisible();
+  await expect(getRow(page, 'Count').first()).toContainText('Count last');
 });
 
 test('an admin creates, closes and reopens a site', async ({ shop, ana, openApp }) => {
