@@ -6,6 +6,7 @@ import {
   type BatchRow,
   type RoundTripRow,
 } from '@trm/domain/exports/batch-columns';
+import { hasPermission } from '@trm/domain/members/permissions';
 import type { TaskFilter } from '@trm/domain/tasks/schemas';
 import { chunk, keyBy } from 'es-toolkit';
 import type { ReadContext } from '../db/selection';
@@ -23,6 +24,7 @@ interface BatchSource {
 
 /** Returns undefined unless the actor may see the batch's source rows. */
 export async function findBatchSource({ db, actor }: ReadContext, batchId: string): Promise<BatchSource | undefined> {
+  if (!hasPermission(actor, 'reviewTasks')) return undefined;
   const batch = await db
     .selectFrom('importBatches')
     .select(['fileName', 'headers'])

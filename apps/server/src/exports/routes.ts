@@ -1,9 +1,11 @@
 import { exportQuerySchema } from '@trm/domain/exports/formats';
+import { requestFilterSchema } from '@trm/domain/requests/schemas';
 import { resultExportQuerySchema } from '@trm/domain/results/schemas';
 import type { FastifyRequest } from 'fastify';
 import { getReadContext, orgParamsSchema, recordParamsSchema, type App } from '../http/routing';
 import { buildErrorRowExport } from './batches';
 import type { ExportContext } from './queries';
+import { buildRequestExport } from './requests';
 import { buildResultExport } from './results';
 import { sendExport } from './send';
 
@@ -28,6 +30,22 @@ export function registerExportRoutes(app: App): void {
     async (request, reply) => {
       const { format, ...filter } = request.query;
       return sendExport(reply, format, await buildResultExport(getExportContext(request), filter));
+    },
+  );
+
+  app.get(
+    '/orgs/:orgId/requests/export',
+    {
+      ...ROUTE_OPTIONS,
+      schema: {
+        summary: 'Export requests',
+        params: orgParamsSchema,
+        querystring: requestFilterSchema.extend(exportQuerySchema.shape),
+      },
+    },
+    async (request, reply) => {
+      const { format, ...filter } = request.query;
+      return sendExport(reply, format, await buildRequestExport(getExportContext(request), filter));
     },
   );
 

@@ -4,7 +4,7 @@ import { Animated, Platform, useWindowDimensions, type NativeScrollEvent, type S
 import { useBreakpoint } from '../../../ui/breakpoints';
 
 const COLUMN_WIDTHS = {
-  compact: { task: 140, status: 120, minAnswer: 130 },
+  compact: { task: 128, status: 116, minAnswer: 122 },
   regular: { task: 230, status: 200, minAnswer: 140 },
 };
 /** The number of columns rendered on each side of the viewport. */
