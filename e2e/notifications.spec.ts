@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '@trm/domain/durations';
 import { sendDigestsJob, sendRemindersJob } from '@trm/server/notifications/jobs';
+import { postPettyCash } from '@trm/server/test/requests';
 import { createShop } from '@trm/server/test/shop';
 import {
   getButton,
@@ -81,6 +82,20 @@ test('only a new notification raises an alert, and a tap opens its task', async 
   await tapLastAlert(page);
 
   await expect(getTaskDetail(page)).toContainText('Count oat milk');
+});
+
+test('a request approved from the inbox alerts the requester', async ({ shop, ana, openApp }) => {
+  await postPettyCash(ana);
+  const requester = await openApp(ana, '/', WITH_PERMISSION);
+  await recordAlerts(requester);
+  const approver = await openApp(shop.manager, '/inbox');
+
+  await getRow(approver, 'New request from Ana').click();
+  await pressButton(approver, 'Approve');
+
+  await expect.poll(() => listAlertTitles(requester)).toEqual(['Maria approved your request']);
+  await tapLastAlert(requester);
+  await expect(requester.getByRole('region', { name: 'Request', exact: true })).toContainText('Approved');
 });
 
 test('a browser raises the server’s reminder', async ({ server, shop, ana, openApp }) => {

@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { ListDetail, type ListSelection } from '../../ui/ListDetail';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import { RequestDetail } from '../requests/RequestScreen';
 import { tableAtoms, useRecord } from '../sync/records';
 import { TaskDetail } from '../tasks/TaskScreen';
 import { NotificationRow } from './NotificationRow';
@@ -28,7 +29,7 @@ function InboxList({ openId, onOpen }: ListSelection): ReactNode {
 
   const openNotification = ({ id, data }: Notification): void => {
     markRecordRead(getTargetId(data));
-    if (data.taskId) onOpen(id);
+    if (data.taskId ?? data.requestId) onOpen(id);
     else router.push(getTargetPath(data));
   };
   const markAllButton = unreadIds.size > 0 && (
@@ -56,6 +57,7 @@ function InboxList({ openId, onOpen }: ListSelection): ReactNode {
 
 function TargetDetail({ notificationId }: { notificationId: string }): ReactNode {
   const data = useRecord('notification', notificationId)?.data;
+  if (data?.requestId) return <RequestDetail requestId={data.requestId} onBack={null} />;
   return data?.taskId && <TaskDetail taskId={data.taskId} onBack={null} />;
 }
 
