@@ -2,14 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { addMilliseconds, MINUTE_MS } from '@trm/domain/durations';
 import { taskSummarySchema } from '@trm/domain/tasks/schemas';
 import { range } from 'es-toolkit';
+import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { exportRecords, readRows } from '../../test/exports';
 import { test as baseTest } from '../../test/fixtures';
 import { requireSuccess } from '../../test/http';
 import { uploadPhoto } from '../../test/photos';
+import { createSchedule, runSchedulesAt, SCHEDULE_TEST_START } from '../../test/schedules';
 import { createShop } from '../../test/shop';
 import { createSite } from '../../test/sites';
 import { insertRows } from '../db/bulk';
+import { loadExportSelection, MAX_EXPORT_ROWS } from './queries';
 import { buildResultExport } from './results';
 import { EXPORT_PAGE_SIZE } from './table';
 
@@ -123,4 +126,20 @@ test('each task appears once, in due order, although a due time changes between 
     await requireSuccess(shop.manager.patch(`/tasks/${task.id}`, { dueAt: copies.at(-1).dueAt }));
   }
   expect(titles).toEqual([task, ...copies].map(({ title }) => title));
+});
+
+test('a schedule’s export holds only its own tasks', async ({ server, shop, ana }) => {
+  await shop.createTask(ana);
+  server.clock.setNow(SCHEDULE_TEST_START);
+  const { id: scheduleId } = await createSchedule(shop.manager, { assigneeId: ana.id });
+  await runSchedulesAt(server, '2026-03-02T09:00:00Z');
+
+  expect(await exportResults(shop.manager, { scheduleId })).toMatchObject([{ Task: 'Check the fridges' }]);
+});
+
+test('more than MAX_EXPORT_ROWS rows are refused rather than truncated', async ({ server }) => {
+  const records = sql`(
+    select id, null as template_id, null as template_version from generate_series(0, ${MAX_EXPORT_ROWS}::integer) as id
+  )`;
+  await expect(loadExportSelection(server.services, records)).rejects.toMatchObject({ code: 'too-many-rows' });
 });

@@ -1,19 +1,16 @@
 import type { ResultSummary } from '@trm/domain/results/schemas';
 import type { TaskFilter } from '@trm/domain/tasks/schemas';
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Option } from '../../ui/choices';
-import { DayRangeFilter } from '../../ui/DayRangeFilter';
-import { FilterBar } from '../../ui/FilterBar';
 import { formatNumber } from '../../ui/locale';
 import { FilterSelect } from '../../ui/SelectField';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
-import { siteOptionsAtom } from '../sites/site-options';
-import { DEFAULT_CHOICES, STATUS_OPTIONS, toTaskFilter, type FilterChoices } from '../tasks/list/filters';
+import { DEFAULT_CHOICES, toTaskFilter, type FilterChoices } from '../tasks/list/filters';
+import { TaskFilterBar } from '../tasks/list/TaskFilterBar';
 
-export type ResultChoices = FilterChoices & Pick<TaskFilter, 'flagged' | 'siteId'>;
+export type ResultChoices = FilterChoices & Pick<TaskFilter, 'flagged'>;
 
 export const DEFAULT_RESULT_CHOICES: ResultChoices = {
   ...DEFAULT_CHOICES,
@@ -29,7 +26,7 @@ const FLAGGED_OPTIONS: Option<boolean | undefined>[] = [
 ];
 
 export function toResultFilter(choices: ResultChoices, now: string): TaskFilter {
-  return { ...toTaskFilter(choices, now), flagged: choices.flagged, siteId: choices.siteId };
+  return { ...toTaskFilter(choices, now), flagged: choices.flagged };
 }
 
 function describeCounts({ taskCount, submittedCount, flaggedCount }: ResultSummary): string {
@@ -44,37 +41,20 @@ interface ResultFilterBarProps {
 }
 
 export function ResultFilterBar({ choices, summary, onChange }: ResultFilterBarProps): ReactNode {
-  const siteOptions = useAtomValue(siteOptionsAtom);
-  const updateChoices = (changes: Partial<ResultChoices>): void => onChange({ ...choices, ...changes });
   return (
-    <FilterBar searchLabel="Search tasks" search={choices.search} onSearch={(search) => updateChoices({ search })}>
-      <FilterSelect
-        label="Status"
-        options={STATUS_OPTIONS}
-        value={choices.status}
-        onChange={(status) => updateChoices({ status })}
-      />
+    <TaskFilterBar choices={choices} action={null} onChange={(changes) => onChange({ ...choices, ...changes })}>
       <FilterSelect
         label="Answers"
         options={FLAGGED_OPTIONS}
         value={choices.flagged}
-        onChange={(flagged) => updateChoices({ flagged })}
+        onChange={(flagged) => onChange({ ...choices, flagged })}
       />
-      <DayRangeFilter label="Due date" value={choices.due} onChange={(due) => updateChoices({ due })} />
-      {siteOptions.length > 0 && (
-        <FilterSelect
-          label="Site"
-          options={[{ value: undefined, label: 'All sites' }, ...siteOptions]}
-          value={choices.siteId}
-          onChange={(siteId) => updateChoices({ siteId })}
-        />
-      )}
       {summary && summary.taskCount > 0 && (
         <Text variant="labelLarge" tone="faint" style={styles.counts}>
           {describeCounts(summary)}
         </Text>
       )}
-    </FilterBar>
+    </TaskFilterBar>
   );
 }
 

@@ -1,7 +1,6 @@
 import { resultSummarySchema, type ResultScope } from '@trm/domain/results/schemas';
 import { isEqual } from 'es-toolkit';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import Search from 'lucide-react-native/icons/search';
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
@@ -11,6 +10,7 @@ import { ActionBar, Screen } from '../../ui/Screen';
 import { EmptyState, ErrorState, LoadingState } from '../../ui/states';
 import { ExportButton } from '../exports/ExportButton';
 import { useServerQuery } from '../sync/server-data';
+import { NoMatches } from '../tasks/list/NoMatches';
 import { DEFAULT_RESULT_CHOICES, ResultFilterBar, toResultFilter } from './ResultFilterBar';
 import { ResultTable } from './table/ResultTable';
 import { useAcceptance } from './use-acceptance';
@@ -47,8 +47,7 @@ export function ResultsView({ title, scope }: { title: string; scope: ResultScop
         />
       );
     }
-    const action = { label: 'Clear filters', onPress: () => setChoices(DEFAULT_RESULT_CHOICES) };
-    return <EmptyState icon={Search} title="No results match" message="Try other filters." action={action} />;
+    return <NoMatches onClear={() => setChoices(DEFAULT_RESULT_CHOICES)} />;
   };
 
   return (
