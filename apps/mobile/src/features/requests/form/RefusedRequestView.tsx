@@ -2,7 +2,7 @@ import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { queueAtom, useSyncClient } from '../../sync/client';
-import { RefusalBanner } from '../../sync/delivery';
+import { RefusalBanner, RefusedAnswers } from '../../sync/delivery';
 import { useRecord } from '../../sync/records';
 import type { RefusedRequest } from '../refused-requests';
 import { RequestForm } from './RequestForm';
@@ -24,6 +24,8 @@ export function RefusedRequestView({ id, input, onDiscarded, onBack }: RefusedRe
   };
 
   if (!requestType || !template) return <NotFoundScreen />;
+  // A changed form may have no field for some of the answers.
+  const hasFormChanged = template.id !== input.templateId || template.version !== input.templateVersion;
   return (
     <RequestForm
       key={template.id}
@@ -41,6 +43,7 @@ export function RefusedRequestView({ id, input, onDiscarded, onBack }: RefusedRe
       onBack={onBack}
     >
       <RefusalBanner recordId={id} />
+      {hasFormChanged && <RefusedAnswers recordId={id} fallback={null} />}
     </RequestForm>
   );
 }
