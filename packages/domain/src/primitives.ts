@@ -64,10 +64,10 @@ function isTimeZone(timeZone: string): boolean {
 
 const TIME_ZONE_MESSAGE = 'Choose a time zone, such as Europe/London';
 
-// The pattern excludes offsets such as +02:00, whose sign PostgreSQL reads inverted.
+// Intl also takes offsets, which ignore clock changes, and abbreviations: it reads BST as Bangladesh.
 export const timeZoneSchema = z
   .string()
-  .regex(/^[A-Za-z][\w/+-]{0,63}$/, { error: TIME_ZONE_MESSAGE, abort: true })
+  .regex(/^(UTC|GMT|[A-Za-z][\w/+-]{3,63})$/, { error: TIME_ZONE_MESSAGE, abort: true })
   .refine(isTimeZone, TIME_ZONE_MESSAGE);
 
 export const currencySchema = z

@@ -2,8 +2,6 @@ import { expect } from 'vitest';
 import { test as serverTest } from '../../test/fixtures';
 import { requireSuccess } from '../../test/http';
 import { createSchedule, listScheduledTasks, runSchedulesAt, SCHEDULE_TEST_START } from '../../test/schedules';
-import { runWrite } from '../db/write';
-import { refreshSiteSchedules } from './commands';
 
 const LONDON_RUN = '2026-03-02T09:00:00.000Z';
 const BOSTON_RUN = '2026-03-02T14:00:00.000Z';
@@ -66,7 +64,6 @@ test('a new zone and lead do not repeat a site’s run', async ({ server, shop, 
 
 test('moving a site to an earlier zone moves its next run', async ({ server, shop, creator, boston, siteSchedule }) => {
   await shop.manager.patch(`/sites/${boston.id}`, { timezone: 'Asia/Tokyo' });
-  await runWrite(server.services, { orgId: shop.id }, (write) => refreshSiteSchedules(write, boston.id));
   expect((await creator.get(`/schedules/${siteSchedule.id}`)).body.nextRunAt).toBe('2026-03-02T00:00:00.000Z');
 });
 

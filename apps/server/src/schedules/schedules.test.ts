@@ -28,6 +28,7 @@ test.for([
   { field: 'monthDay', overrides: { frequency: 'monthly', monthDay: 29 } },
   { field: 'time', overrides: { time: '24:00' } },
   { field: 'timezone', overrides: { timezone: 'Mars/Olympus' } },
+  { field: 'timezone', overrides: { timezone: 'BST' } },
   { field: 'endDate', overrides: { endDate: '2025-12-31' } },
   { field: 'dueOffsetMinutes', overrides: { dueOffsetMinutes: 0 } },
   { field: 'taskDraft.assigneeId', overrides: { taskDraft: { title: 'Sweep' } } },

@@ -7,6 +7,7 @@ import { isAnyOf } from '../db/expressions';
 import { requireRecord } from '../db/selection';
 import type { Write } from '../db/write';
 import { lockMember, selectMembers } from '../members/queries';
+import { refreshSiteSchedules } from '../schedules/commands';
 import { selectSites } from './queries';
 
 /** Adds `siteId` to those of `memberIds` who lack it, and removes it from the others. */
@@ -46,5 +47,7 @@ export function createSite(write: Write, { id = write.createId(), ...details }: 
 
 export async function updateSite(write: Write, siteId: string, input: UpdateSiteInput): Promise<Site> {
   const storedSite = requireRecord(await selectSites(write.db, write.orgId).where('id', '=', siteId).execute(), 'site');
-  return saveSite(write, storedSite, { ...storedSite, ...input });
+  const site = await saveSite(write, storedSite, { ...storedSite, ...input });
+  if (site.timezone !== storedSite.timezone) await refreshSiteSchedules(write, siteId);
+  return site;
 }
