@@ -3,6 +3,7 @@ import { SpreadsheetError } from './errors';
 import type { Cell, NumberCell, Sheet } from './types';
 
 const SIGNIFICANT_DIGITS = 15;
+const CANONICAL_NUMBER = /^-?\d+(?:\.\d*[1-9])?$/;
 const PLAIN_NUMBER_FORMAT = `0.${'#'.repeat(20)}`;
 
 export interface TextRow {
@@ -11,6 +12,7 @@ export interface TextRow {
 }
 
 function formatNumberCell({ literal, paddingFormat }: NumberCell): string {
+  if (!paddingFormat && literal.length <= SIGNIFICANT_DIGITS && CANONICAL_NUMBER.test(literal)) return literal;
   const value = Number(literal);
   if (paddingFormat && Number.isInteger(value) && Math.abs(value) < 10 ** SIGNIFICANT_DIGITS) {
     return format(paddingFormat, value);

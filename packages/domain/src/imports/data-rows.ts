@@ -1,3 +1,4 @@
+import { dropWhile } from 'es-toolkit';
 import { ValidationError } from '../errors';
 import { isAmount } from './cell-kinds';
 import { normaliseHeader } from './columns';
@@ -15,7 +16,7 @@ export interface ClassifiedRows {
 
 /** A totals row has only its label and amounts, so a product named "Total" with an assignee or a date is data. */
 function isTotalsRow(filledCells: readonly string[]): boolean {
-  const [label = '', ...otherCells] = filledCells;
+  const [label = '', ...otherCells] = dropWhile(filledCells, isAmount);
   return TOTALS_LABEL.test(normaliseText(label)) && otherCells.every(isAmount);
 }
 

@@ -1,4 +1,4 @@
-import { memoize, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { instantSchema } from '../primitives';
 import type { RowReader } from './columns';
 import { settleDateOrder } from './date-order';
@@ -24,19 +24,16 @@ export function createDueResolver(
   if (typeof dateOrder !== 'string') return dateOrder;
 
   const hasColumn = Boolean(mapping.columns.dueDate);
-  const getDefaultDate = memoize((timeZone: string) => parseDefaultDueDate(dateTexts[0] ?? '', now, timeZone));
   const pastDateAdvice = hasColumn
     ? 'Use a default due date, such as tomorrow, instead of this column.'
     : 'Choose a later default due date.';
 
-  return (row, timeZone) => {
-    const dateText = readField(row, 'dueDate');
+  const resolveTexts = (dateText: string, timeText: string, timeZone: string): string | RowError => {
     if (dateText === '') return new RowError('unparseable-date', 'The due date is blank.');
-    const parsedDate = hasColumn ? datesByText.get(dateText) : getDefaultDate(timeZone);
+    const parsedDate = hasColumn ? datesByText.get(dateText) : parseDefaultDueDate(dateText, now, timeZone);
     const calendarDate = parsedDate?.dates[dateOrder];
     if (!calendarDate) return new RowError('unparseable-date', `${quoteText(dateText)} is not a valid date.`);
 
-    const timeText = readField(row, 'dueTime');
     const time = timeText ? (parseTimeText(timeText) ?? parseDateText(timeText)?.time) : parsedDate.time;
     if (timeText && !time) return new RowError('unparseable-date', `${quoteText(timeText)} is not a valid time.`);
 
@@ -45,5 +42,15 @@ export function createDueResolver(
       return new RowError('unparseable-date', `The time zone of ${quoteText(timeText || dateText)} is not clear.`);
     }
     return dueAt < now ? new RowError('past-date', `${quoteText(dateText)} is in the past. ${pastDateAdvice}`) : dueAt;
+  };
+
+  // Time zone conversion dominates planning, and rows usually share a few dates.
+  const resultsByKey = new Map<string, string | RowError>();
+  return (row, timeZone) => {
+    const texts = [readField(row, 'dueDate'), readField(row, 'dueTime'), timeZone] as const;
+    const key = JSON.stringify(texts);
+    const result = resultsByKey.get(key) ?? resolveTexts(...texts);
+    resultsByKey.set(key, result);
+    return result;
   };
 }

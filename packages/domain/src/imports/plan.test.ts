@@ -89,6 +89,7 @@ test.each([
   ['blank', ['', ' ']],
   ['header', ['ITEM', 'Value']],
   ['totals', ['Grand total:', '$1,200.50']],
+  ['totals', ['32', 'Summe']],
 ])('a %s row is skipped', (kind, cells) => {
   expect(planRows([['Item', 'Value'], ['Tea', '1'], cells], {}).skippedRows).toEqual([{ row: 3, kind }]);
 });

@@ -1,15 +1,17 @@
-import { deburr } from 'es-toolkit';
-
 const MAX_QUOTED_LENGTH = 60;
+const COMBINING_ACCENT = /[\u0300-\u036F]/g;
 const INVISIBLE_CHARACTER = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
-const NON_ASCII_CHARACTER = /[^ -~]/;
 
 /** Removes the differences that people ignore when they compare text: case, accents and spacing. */
 export function normaliseText(text: string): string {
-  const plainText = NON_ASCII_CHARACTER.test(text)
-    ? deburr(text.normalize('NFKC')).replace(INVISIBLE_CHARACTER, '').replaceAll('’', "'")
-    : text;
-  return plainText.toLowerCase().replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFKD')
+    .replace(COMBINING_ACCENT, '')
+    .replace(INVISIBLE_CHARACTER, '')
+    .replaceAll('’', "'")
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 export function isBlank(text: string): boolean {

@@ -7,7 +7,6 @@ import { assertSheetSize, extractTable, findHeaderRow } from '@trm/domain/import
 import { assertFileSize, readSpreadsheet } from '@trm/spreadsheet/read';
 import { findDefaultSheet, toTextRows } from '@trm/spreadsheet/sheets';
 import type { Sheet, Spreadsheet } from '@trm/spreadsheet/types';
-import { compact, uniq } from 'es-toolkit';
 import { getDocumentAsync } from 'expo-document-picker';
 import { readDocument } from './read-document';
 
@@ -84,8 +83,9 @@ export async function readSource(
 export async function openSource(file: PickedFile, knownMappings: readonly Mapping[]): Promise<Source> {
   const source = await readSource(file, knownMappings);
   if (source.file.encodingSamples.length === 0) return source;
-  for (const encoding of uniq(compact(knownMappings.map((mapping) => mapping.encoding)))) {
+  for (const { encoding } of source.file.encodingSamples) {
     const mappings = knownMappings.filter((mapping) => mapping.encoding === encoding);
+    if (mappings.length === 0) continue;
     const decodedSource = await readSource(file, mappings, encoding);
     if (fitsAnyMapping(decodedSource, mappings)) return decodedSource;
   }
