@@ -10,6 +10,7 @@ test.each([
   ['commas in title rows', 'Sales, North, 2031\nBy item, daily\nItem;Price\nTea;1,5\nTea;1,5', ['Tea', '1,5']],
   ['many title rows', `${'Sales report\n'.repeat(12)}Item\tPrice\nTea\t1`, ['Tea', '1']],
   ['semicolons in every data row', 'Item,Tags\nTea,a;b;c\nTea,a;b;c', ['Tea', 'a;b;c']],
+  ['commas in a multi-line cell', 'Item;Note\nTea;"a, b\nc, d\ne, f"', ['Tea', 'a, b\nc, d\ne, f']],
   ['one column', 'Item\nTea; green', ['Tea; green']],
   ['mixed line ends', 'Item,Size\r\nPizza,12"\nSoup,1\rTea,"a\r\nb"\n', ['Tea', 'a\r\nb']],
   ['a stray NUL', 'Item,Price\nT\0ea,1', ['Tea', '1']],

@@ -1,18 +1,12 @@
 import Papa from 'papaparse';
 import { SpreadsheetError } from '../errors';
 import type { SheetRow, Spreadsheet } from '../types';
-import { detectDelimiter } from './delimiter';
+import { detectDelimiter, normaliseLineEnds } from './dialect';
 import { decodeText } from './encodings';
 
 const MAX_NUL_RATIO = 0.1;
 const OTHER_TEXT_FORMAT = /^\s*(?:%PDF-|\{\\rtf|<(?:\?xml|!doctype|html|table)|(?:\[\s*)?\{\s*")/i;
 const SEPARATOR_LINE = /^"?sep=([^"\n])"?[,;\t]*\n/i;
-const QUOTED_CELL_OR_LINE_END = /(?<=^|[,;\t|\r\n])((?:"[^"]*")+)|\r\n?/g;
-
-// Papa Parse accepts one kind of line end per file, but files that were joined or edited mix them.
-function normaliseLineEnds(text: string): string {
-  return text.replace(QUOTED_CELL_OR_LINE_END, (_match, quotedCell: string | undefined) => quotedCell ?? '\n');
-}
 
 function parseRows(text: string, delimiter: string, maxRowCount: number): SheetRow[] {
   const rows: SheetRow[] = [];

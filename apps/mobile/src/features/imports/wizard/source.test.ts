@@ -5,6 +5,14 @@ import { openSource, pickFile } from './source';
 const mockFilesByUri = new Map<string, Uint8Array>();
 const URI = 'file:///cache/stock';
 
+// Loaded without Node's Buffer, as on a device. With it, the library takes Expo's UTF-8 decoder for a complete one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  Object.assign(globalThis, { Buffer: nodeBuffer });
+  return library;
+});
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ bytes: async () => mockFilesByUri.get(uri), delete: () => mockFilesByUri.delete(uri) })),
