@@ -88,6 +88,17 @@ test('acceptance check 4: a returned task shows the comment and is submitted aga
   await expect(answer).toContainText('5');
 });
 
+test('Return needs a comment', async ({ shop, ana, openApp }) => {
+  const task = await shop.createTask(ana);
+  await ana.post(`/tasks/${task.id}/submit`);
+  const page = await openApp(shop.manager, `/tasks/${task.id}`);
+  await pressButton(page, 'Return');
+  await pressButton(getDialog(page), 'Return');
+
+  await expect(page.getByRole('alert')).toHaveText('Say what needs to change');
+  await expect(getField(page, 'Comment')).toHaveAttribute('aria-invalid', 'true');
+});
+
 test('an empty title is explained and the other input stays', async ({ shop, openApp }) => {
   const page = await openApp(shop.manager, '/tasks/new');
   await fillField(page, 'Description', 'Check the cold room too');

@@ -38,8 +38,8 @@ export const idSchema = z.guid('Not a valid id').toLowerCase();
 /** Normalised to UTC with milliseconds, so that instants sort and compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'Enter a date and time', abort: true })
-  .refine(hasSupportedYear, { error: YEAR_RANGE_MESSAGE, abort: true })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 
 /** `YYYY-MM-DD`, independent of any time zone. */
 export const calendarDateSchema = z.iso

@@ -30,6 +30,12 @@ test.for(['', 'plain text', '<svg xmlns="http://www.w3.org/2000/svg" width="9" h
   },
 );
 
+test('a thumbnail is a small square', async ({ ana }) => {
+  const { path } = await requireSuccess(uploadPhoto(ana, await createImage(1600, 900).jpeg().toBuffer()));
+  const { body } = await ana.root.get(`${path}?size=thumbnail`);
+  expect(await sharp(body).metadata()).toMatchObject({ width: 240, height: 240 });
+});
+
 test('refuses more than 10 MB', async ({ ana }) => {
   expect((await uploadPhoto(ana, Buffer.alloc(10 * 1024 * 1024 + 1))).body.code).toBe('file-too-large');
 });

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 const MAX_MEGAPIXELS = 50;
 const MAX_STORED_EDGE_PIXELS = 2048;
+const THUMBNAIL_EDGE_PIXELS = 240;
 
 // libvips also decodes SVG, PDF and more. Only the photo formats may touch uploaded bytes.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -29,4 +30,8 @@ export async function normalisePhoto(upload: Buffer): Promise<Buffer> {
     .jpeg()
     .toBuffer()
     .catch(throwNotAnImage);
+}
+
+export function createThumbnail(photo: Buffer): Promise<Buffer> {
+  return sharp(photo).resize(THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS).jpeg().toBuffer();
 }

@@ -9,13 +9,14 @@ import { getBearerToken } from '../http/access';
 import { getReadContext, handleWrite, recordParamsSchema, type App } from '../http/routing';
 import { authenticateToken, requireActor } from '../sign-in/sessions';
 import { storePhoto } from './commands';
-import { normalisePhoto } from './images';
+import { createThumbnail, normalisePhoto } from './images';
 import { loadFiles } from './queries';
 
 const MAX_UPLOAD_MEGABYTES = 10;
 
 const idFieldSchema = z.object({ value: idSchema }, 'Send orgId before the file').transform(({ value }) => value);
 const uploadFieldsSchema = z.object({ orgId: idFieldSchema, id: idFieldSchema.optional() });
+const downloadQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });
 
 function throwMalformedUpload(): never {
   throw new ValidationError({ file: 'Send multipart/form-data with the fields orgId and file' });
@@ -61,10 +62,14 @@ export async function registerFileRoutes(app: App): Promise<void> {
 
   app.get(
     '/files/:orgId/:id',
-    { config: { access: 'member' }, schema: { summary: 'Download a photo', params: recordParamsSchema } },
+    {
+      config: { access: 'member' },
+      schema: { summary: 'Download a photo', params: recordParamsSchema, querystring: downloadQuerySchema },
+    },
     async (request, reply) => {
       const file = requireRecord(await loadFiles(getReadContext(request), { ids: [request.params.id] }), 'photo');
-      return reply.type('image/jpeg').send(await services.fileStore.readFile(file.storageKey));
+      const photo = await services.fileStore.readFile(file.storageKey);
+      return reply.type('image/jpeg').send(request.query.size === 'thumbnail' ? await createThumbnail(photo) : photo);
     },
   );
 }

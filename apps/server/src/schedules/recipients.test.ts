@@ -62,7 +62,7 @@ test('a new zone and lead do not repeat a site’s run', async ({ server, shop, 
   expect(tasks.filter(({ siteId }) => siteId === london.id)).toHaveLength(1);
 });
 
-test('moving a site to an earlier zone moves its next run', async ({ server, shop, creator, boston, siteSchedule }) => {
+test('moving a site to an earlier zone moves its next run', async ({ shop, creator, boston, siteSchedule }) => {
   await shop.manager.patch(`/sites/${boston.id}`, { timezone: 'Asia/Tokyo' });
   expect((await creator.get(`/schedules/${siteSchedule.id}`)).body.nextRunAt).toBe('2026-03-02T00:00:00.000Z');
 });

@@ -8,6 +8,7 @@ import { OwnRequestList } from '../requests/list/OwnRequestList';
 import { RequestPane } from '../requests/list/RequestPane';
 import { refusedRequestsAtom } from '../requests/refused-requests';
 import { createPermissionAtom } from '../shell/visibility';
+import { omittedCountsAtom } from '../sync/client';
 import { actorAtom } from '../sync/records';
 import { ownTasksAtoms } from '../tasks/list/own-tasks';
 import { TaskPane } from '../tasks/list/TaskPane';
@@ -29,7 +30,9 @@ export const HOME_TABS: HomeTab[] = [
     isVisibleAtom: atom(
       (get) => hasPermission(get(actorAtom), 'completeTasks') || get(ownTasksAtoms.assigneeId).length > 0,
     ),
-    countAtom: atom((get) => get(ownTasksAtoms.assigneeId).filter(isActive).length),
+    countAtom: atom(
+      (get) => get(ownTasksAtoms.assigneeId).filter(isActive).length + get(omittedCountsAtom).assignedTasks,
+    ),
     content: <TaskPane party="assigneeId" />,
   },
   {
@@ -38,7 +41,10 @@ export const HOME_TABS: HomeTab[] = [
     isVisibleAtom: atom(
       (get) => hasPermission(get(actorAtom), 'createTasks') || get(ownTasksAtoms.creatorId).length > 0,
     ),
-    countAtom: atom((get) => get(ownTasksAtoms.creatorId).filter((task) => !isFinished(task)).length),
+    countAtom: atom(
+      (get) =>
+        get(ownTasksAtoms.creatorId).filter((task) => !isFinished(task)).length + get(omittedCountsAtom).createdTasks,
+    ),
     content: <TaskPane party="creatorId" />,
   },
   {

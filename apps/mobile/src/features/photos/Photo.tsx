@@ -14,14 +14,19 @@ import { useIsOffline } from '../sync/client';
 interface PhotoProps {
   path: string;
   label: string;
-  contentFit: 'cover' | 'contain';
+  size: 'thumbnail' | 'full';
 }
 
-function ServerPhoto({ path, label, contentFit }: PhotoProps): ReactNode {
+const CONTENT_FIT = { thumbnail: 'cover', full: 'contain' } as const;
+
+function ServerPhoto({ path, label, size }: PhotoProps): ReactNode {
   const { colors } = useAppTheme();
   const api = useAtomValue(accountApiAtom);
   const [hasFailed, setHasFailed] = useState(false);
-  const source = useMemo(() => ({ uri: api.buildUrl(path), headers: api.getAuthHeaders() }), [api, path]);
+  const source = useMemo(
+    () => ({ uri: api.buildUrl(path, { size }), headers: api.getAuthHeaders() }),
+    [api, path, size],
+  );
   if (hasFailed) {
     return (
       <View role="img" aria-label={`${label} could not be loaded`} style={styles.placeholder}>
@@ -34,7 +39,7 @@ function ServerPhoto({ path, label, contentFit }: PhotoProps): ReactNode {
     <Image
       source={source}
       accessibilityLabel={label}
-      contentFit={contentFit}
+      contentFit={CONTENT_FIT[size]}
       cachePolicy="memory"
       onError={() => setHasFailed(true)}
       style={layoutStyles.fill}
@@ -57,7 +62,7 @@ export function Photo(props: PhotoProps): ReactNode {
       <Image
         source={localUri}
         accessibilityLabel={props.label}
-        contentFit={props.contentFit}
+        contentFit={CONTENT_FIT[props.size]}
         cachePolicy="none"
         style={layoutStyles.fill}
       />

@@ -30,7 +30,7 @@ export function PhotoThumbnail({
         onPress={() => setIsOpen(true)}
         style={[styles.thumbnail, { width: size, height: size, backgroundColor: colors.surfaceVariant }]}
       >
-        <Photo path={path} label={label} contentFit="cover" />
+        <Photo path={path} label={label} size="thumbnail" />
       </Touchable>
       {isOpen && (
         <Modal aria-label={label} supportedOrientations={['portrait', 'landscape']} onRequestClose={closeViewer}>
@@ -41,7 +41,7 @@ export function PhotoThumbnail({
             ]}
           >
             <Screen title={label} layout="fill" onBack={closeViewer}>
-              <Photo path={path} label={label} contentFit="contain" />
+              <Photo path={path} label={label} size="full" />
             </Screen>
           </View>
         </Modal>

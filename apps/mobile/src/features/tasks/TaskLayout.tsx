@@ -15,6 +15,7 @@ import type { PinnedForm } from '../forms/use-pinned-form';
 import { Timeline } from '../history/Timeline';
 import { useMemberName } from '../members/member-names';
 import { LeaveWarning } from '../requests/leave/LeaveWarning';
+import { useMarkRecordRead } from '../notifications/use-mark-record-read';
 import { RefusalBanner } from '../sync/delivery';
 import { useActor, useRecord } from '../sync/records';
 import { EditTaskDialog } from './EditTaskDialog';
@@ -55,6 +56,7 @@ export function TaskLayout({
 }: PropsWithChildren<Omit<TaskViewProps, 'form'> & { footer: ReactNode }>): ReactNode {
   const actor = useActor();
   const isUnassigned = useIsUnassigned(task);
+  useMarkRecordRead(task.id);
   const [openDialog, setOpenDialog] = useState<'edit' | 'reassign' | 'cancel' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const canEdit = canPerformTaskAction(actor, task, 'edit');
