@@ -5,7 +5,7 @@ import { chunk, difference, union } from 'es-toolkit';
 import { atom, useStore } from 'jotai';
 import { useEffect } from 'react';
 import { z } from 'zod';
-import { connectionAtom, useSyncClient } from '../sync/client';
+import { connectionAtom, omittedCountsAtom, useSyncClient } from '../sync/client';
 import { tableAtoms } from '../sync/records';
 import { createStoredAtom } from './stored-atom';
 
@@ -17,7 +17,9 @@ export const unreadNotificationsAtom = atom((get) => {
   return [...get(tableAtoms.notification).values()].filter(({ id, readAt }) => readAt === null && !readIds.has(id));
 });
 
-export const unreadCountAtom = atom((get) => get(unreadNotificationsAtom).length);
+export const unreadCountAtom = atom(
+  (get) => get(unreadNotificationsAtom).length + get(omittedCountsAtom).unreadNotifications,
+);
 
 export const markReadAtom = atom(null, (_get, set, notificationIds: readonly string[]) => {
   if (notificationIds.length > 0) set(unsentReadIdsAtom, (ids) => union(ids, notificationIds));

@@ -14,9 +14,6 @@ import { SERVER_DATA_KEY } from './server-data';
 
 const MIN_REFETCH_INTERVAL_MS = 2000;
 
-// NetInfo would otherwise poll a third-party host. Our own requests show whether the server is reachable.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-
 const versionAtom = atom((get) => get(syncStateAtom).version);
 
 function useRunSyncClient(): void {

@@ -57,6 +57,7 @@ export function TaskLayout({
   const actor = useActor();
   const isUnassigned = useIsUnassigned(task);
   useMarkRecordRead(task.id);
+  useMarkRecordRead(task.batchId);
   const [openDialog, setOpenDialog] = useState<'edit' | 'reassign' | 'cancel' | null>(null);
   const closeDialog = (): void => setOpenDialog(null);
   const canEdit = canPerformTaskAction(actor, task, 'edit');

@@ -90,6 +90,7 @@ export function RequestForm(props: RequestFormProps): ReactNode {
         onChange={draft.setTermInputs}
       />
       <ResponseForm
+        key={draft.answersRevision}
         ref={formRef}
         fields={fields}
         initialDraft={draft.initialAnswers}

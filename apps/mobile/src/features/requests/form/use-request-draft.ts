@@ -7,6 +7,8 @@ import { termInputsSchema, toTermInputs, type TermInputs } from './term-inputs';
 
 interface RequestDraft {
   initialAnswers: Draft | undefined;
+  /** The form's `key`: it changes when another browser tab replaces the answers. */
+  answersRevision: number;
   saveAnswers: (answers: Draft) => void;
   termInputs: TermInputs;
   setTermInputs: (inputs: TermInputs) => void;
@@ -29,14 +31,18 @@ export function useRequestDraft(draftId: string, fallback: CreateRequestInput | 
   const partIds = getPartIds(draftId);
   const answers = useDraft(partIds.answers, fallback && { values: fallback.values, notes: fallback.notes ?? {} });
   const terms = useDraft(partIds.terms, fallback && { values: toTermInputs(fallback), notes: {} });
-  const [termInputs, setTermInputs] = useState(() => termInputsSchema.parse(terms.initialDraft?.values ?? {}));
+  const [edit, setEdit] = useState<{ inputs: TermInputs; revision: number }>();
+  // An edit made here gives way once another browser tab has replaced the draft.
+  const termInputs =
+    edit?.revision === terms.revision ? edit.inputs : termInputsSchema.parse(terms.initialDraft?.values ?? {});
 
   return {
     initialAnswers: answers.initialDraft,
+    answersRevision: answers.revision,
     saveAnswers: answers.saveDraft,
     termInputs,
     setTermInputs: (inputs) => {
-      setTermInputs(inputs);
+      setEdit({ inputs, revision: terms.revision });
       terms.saveDraft({ values: inputs, notes: {} });
     },
     saveError: answers.saveError ?? terms.saveError,
