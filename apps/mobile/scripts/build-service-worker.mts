@@ -10,7 +10,7 @@ const { warnings } = await generateSW({
   // These names contain a hash of their content.
   dontCacheBustURLsMatching: /^(_expo|assets)\//,
   navigateFallback: 'index.html',
-  navigateFallbackDenylist: [/^\/(orgs|files|health|metrics|openapi\.json)\b/],
+  navigateFallbackDenylist: [/^\/(orgs|files|health|openapi\.json)\b/],
   clientsClaim: true,
   inlineWorkboxRuntime: true,
   sourcemap: false,
