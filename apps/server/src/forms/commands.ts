@@ -1,6 +1,8 @@
-import type { Template, TemplateInput } from '@trm/domain/forms/schemas';
+import { ConflictError, ForbiddenError } from '@trm/domain/errors';
+import { canEditTemplate } from '@trm/domain/forms/permissions';
+import type { ReviseTemplateInput, Template, TemplateInput } from '@trm/domain/forms/schemas';
 import { requireRecord } from '../db/selection';
-import type { Write } from '../db/write';
+import type { MemberWrite, Write } from '../db/write';
 import { selectTemplates } from './queries';
 
 async function insertVersion(write: Write, template: Template): Promise<Template> {
@@ -22,12 +24,19 @@ export async function createTemplate(
   return insertVersion(write, { ...row, name, fields });
 }
 
+async function assertCanEdit({ db, orgId, actor }: MemberWrite, templateId: string): Promise<void> {
+  const requestTypes = await db.selectFrom('requestTypes').select('templateId').where('orgId', '=', orgId).execute();
+  if (!canEditTemplate(actor, templateId, requestTypes))
+    throw new ForbiddenError('Only an admin can change a request’s form.');
+}
+
 /** Adds a version. Earlier versions never change, because tasks and requests pin them. */
 export async function reviseTemplate(
-  write: Write,
+  write: MemberWrite,
   templateId: string,
-  { name, fields }: TemplateInput,
+  { name, fields, baseVersion }: ReviseTemplateInput,
 ): Promise<Template> {
+  await assertCanEdit(write, templateId);
   const rows = await write.db
     .updateTable('templates')
     .set((eb) => ({ version: eb('version', '+', 1), updatedAt: write.now }))
@@ -35,11 +44,20 @@ export async function reviseTemplate(
     .where('id', '=', templateId)
     .returningAll()
     .execute();
-  return insertVersion(write, { ...requireRecord(rows, 'template'), name, fields });
+  const row = requireRecord(rows, 'template');
+  if (baseVersion !== undefined && baseVersion !== row.version - 1) {
+    throw new ConflictError('stale-version', 'Somebody else has saved this template since you opened it.');
+  }
+  return insertVersion(write, { ...row, name, fields });
 }
 
-export async function setTemplateArchived(write: Write, templateId: string, archived: boolean): Promise<Template> {
+export async function setTemplateArchived(
+  write: MemberWrite,
+  templateId: string,
+  archived: boolean,
+): Promise<Template> {
   const { db, orgId, now } = write;
+  await assertCanEdit(write, templateId);
   await db
     .updateTable('templates')
     .set({ archived, updatedAt: now })

@@ -1,4 +1,9 @@
-import { templateInputSchema, templateSchema, templateVersionSchema } from '@trm/domain/forms/schemas';
+import {
+  reviseTemplateSchema,
+  templateInputSchema,
+  templateSchema,
+  templateVersionSchema,
+} from '@trm/domain/forms/schemas';
 import { z } from 'zod';
 import { requireRecord } from '../db/selection';
 import { registerReadRoutes } from '../http/read-routes';
@@ -53,7 +58,7 @@ export function registerTemplateRoutes(app: App): void {
       schema: {
         summary: 'Save a new version of a template',
         params: recordParamsSchema,
-        body: templateInputSchema,
+        body: reviseTemplateSchema,
         response: { 200: templateSchema },
       },
     },

@@ -158,3 +158,8 @@ describe('reading requests', () => {
     }
   });
 });
+
+test('an amount entered in a currency that has since changed is refused', async ({ shop, ana }) => {
+  await shop.manager.patch('', { currency: 'JPY' });
+  expect((await postPettyCash(ana, { currency: 'GBP' })).body.detail).toContain('now in JPY, not GBP');
+});

@@ -16,7 +16,7 @@ test.each([
   [{ type: 'text' }, '  ', 'This field is required'],
   [{ type: 'photo' }, [], 'A photo is required'],
   [{ type: 'photo' }, ['file:///photo.jpg'], 'Add the photo again'],
-  [{ type: 'number' }, '5', 'Enter a number'],
+  [{ type: 'number' }, '5', 'Enter a number, without units or thousands separators'],
   [{ type: 'number', min: 0 }, -1, 'Enter 0 or more'],
   [{ type: 'date' }, '2027-02-29', 'Enter a date'],
   [{ type: 'single_choice', options: ['A'] }, 'B', 'Choose from the listed options'],

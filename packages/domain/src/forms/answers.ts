@@ -23,7 +23,8 @@ export function isAnswered(answer: Answer | null | undefined): answer is Answer 
 }
 
 function validateNumber({ min, max }: FormField, answer: Answer): string | undefined {
-  if (typeof answer !== 'number' || !Number.isFinite(answer)) return 'Enter a number';
+  if (typeof answer !== 'number' || !Number.isFinite(answer))
+    return 'Enter a number, without units or thousands separators';
   if (min !== null && answer < min) return `Enter ${min} or more`;
   if (max !== null && answer > max) return `Enter ${max} or less`;
   return undefined;

@@ -82,6 +82,11 @@ export const templateInputSchema = z.object({
 });
 export type TemplateInput = z.infer<typeof templateInputSchema>;
 
+export const reviseTemplateSchema = templateInputSchema.extend({
+  baseVersion: z.int().optional().describe('The version that was edited. Refused if it is no longer the newest.'),
+});
+export type ReviseTemplateInput = z.infer<typeof reviseTemplateSchema>;
+
 export const templateSchema = z.object({
   id: idSchema,
   orgId: idSchema,

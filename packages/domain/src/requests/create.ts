@@ -33,6 +33,11 @@ export function buildRequest(input: CreateRequestInput, context: BuildRequestCon
     throw new ValidationError({ templateId: 'This request type has a different form now. Fill it in again.' });
   }
   assertValidTerms(requestType, input);
+  if (requestType.hasAmount && input.currency && input.currency !== organisation.currency) {
+    throw new ValidationError({
+      currency: `Amounts are now in ${organisation.currency}, not ${input.currency}. Check the amount and submit it again.`,
+    });
+  }
   const responseContent = buildResponseContent(form.fields, input.values, input.notes);
   const dateRange = getDateRange(input);
   if (requestType.isLeave && dateRange) assertNoOverlappingLeave(dateRange, context.ownRequests);

@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { formNotesSchema, formResponseSchema, formValuesSchema, MAX_COMMENT_LENGTH } from '../forms/schemas';
 import { actionInputSchema, statusEventSchema } from '../history/events';
 import { pageQuerySchema } from '../pagination';
-import { calendarDateSchema, createRequiredTextSchema, createTextSchema, idSchema, instantSchema } from '../primitives';
+import {
+  calendarDateSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  currencySchema,
+  idSchema,
+  instantSchema,
+} from '../primitives';
 import { amountSchema } from './amounts';
 
 export const REQUEST_STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'] as const;
@@ -50,6 +57,7 @@ export const createRequestSchema = actionInputSchema.extend({
   typeId: idSchema,
   templateId: idSchema.optional().describe('The form that was filled in. It must still be the type’s form.'),
   templateVersion: z.int32().min(1).optional().describe('The version that was filled in. Defaults to the newest.'),
+  currency: currencySchema.optional().describe('The currency of `amount`. It must still be the organisation’s.'),
   values: formValuesSchema.default({}),
   notes: formNotesSchema.optional(),
 });

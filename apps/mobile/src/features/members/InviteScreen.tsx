@@ -32,7 +32,7 @@ export function InviteScreen(): ReactNode {
     initialValues: INITIAL_VALUES,
     onSubmit: async (values, formKey) => {
       const addresses = parseAddresses(values.addresses);
-      const refusals: string[] = [];
+      let memberCount = 0;
       for (const [index, email] of addresses.entries()) {
         setProgress(index / addresses.length);
         const body = parseInput(createInviteSchema, { email, roles: values.roles });
@@ -47,12 +47,11 @@ export function InviteScreen(): ReactNode {
         } catch (error) {
           // One existing member in a pasted staff list should not hold up the rest.
           if (!(error instanceof ProblemError) || error.code !== 'already-a-member') throw error;
-          refusals.push(error.message);
+          memberCount++;
         }
       }
-      const summary = `${formatCount(addresses.length - refusals.length, 'invite')} sent`;
-      if (refusals.length > 0) throw new ValidationError({ addresses: `${summary}. ${refusals.join(' ')}` });
-      return summary;
+      const summary = `${formatCount(addresses.length - memberCount, 'invite')} sent`;
+      return memberCount === 0 ? summary : `${summary}, ${formatCount(memberCount, 'existing member')} skipped`;
     },
     onSuccess: (summary) => {
       showToast(summary);

@@ -76,7 +76,8 @@ function MemberForm({ member, onBack }: { member: Member; onBack: (() => void) |
 
 export function MemberDetail({ memberId, onBack }: { memberId: string; onBack: (() => void) | null }): ReactNode {
   const member = useRecord('member', memberId);
-  return member ? <MemberForm member={member} onBack={onBack} /> : <NotFoundScreen />;
+  // The key starts the form again when somebody else changes the roles, so that saving cannot undo that.
+  return member ? <MemberForm key={member.roles.join()} member={member} onBack={onBack} /> : <NotFoundScreen />;
 }
 
 export function MemberScreen(): ReactNode {

@@ -26,7 +26,8 @@ export async function pickPhotos(source: PhotoSource, maxCount: number): Promise
       allowsMultipleSelection: true,
       selectionLimit: maxCount,
     });
-    return assets ?? [];
+    // A browser's file dialog ignores selectionLimit.
+    return assets?.slice(0, maxCount) ?? [];
   }
   const permission = await requestCameraPermissionsAsync();
   if (!permission.granted) throw new PhotoAccessDeniedError();

@@ -12,7 +12,7 @@ import { Row } from '../../ui/layout';
 import { Tag, type TagProps } from '../../ui/Tag';
 import { useMemberName } from '../members/member-names';
 import { DeliveryTag } from '../sync/delivery';
-import { useActor } from '../sync/records';
+import { useActor, useRecord } from '../sync/records';
 
 const STATUS_APPEARANCE: Record<RequestStatus, Omit<TagProps, 'label'>> = {
   pending: { icon: Hourglass, tone: 'info' },
@@ -29,10 +29,14 @@ function ApproverTag({ approverId }: Pick<RequestSummary, 'approverId'>): ReactN
 }
 
 export function RequestTags({ request }: { request: RequestSummary }): ReactNode {
+  const requester = useRecord('member', request.requesterId);
   return (
     <Row wrap gap="xs">
       <Tag label={capitalize(request.status)} {...STATUS_APPEARANCE[request.status]} />
       {isPending(request) && <ApproverTag approverId={request.approverId} />}
+      {isPending(request) && requester?.active === false && (
+        <Tag label="Requester deactivated" icon={UserX} tone="warning" />
+      )}
       <DeliveryTag recordId={request.id} />
     </Row>
   );

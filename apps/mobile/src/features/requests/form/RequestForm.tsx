@@ -49,7 +49,7 @@ export function RequestForm(props: RequestFormProps): ReactNode {
       setBlockedCount((count) => count + 1);
       return;
     }
-    const input = { ...terms, ...submission, typeId: requestType.id, templateId, templateVersion };
+    const input = { ...terms, ...submission, typeId: requestType.id, templateId, templateVersion, currency };
     const title = formatRequestTitle(requestType.name, { ...terms, currency });
     const photoPaths = listPhotoPaths(fields, submission.values);
     client.dispatch(

@@ -76,7 +76,9 @@ export function OwnRequestList({ party, ...selection }: ListSelection & { party:
         }
         emptyState={emptyState}
       />
-      <FloatingButton label="New request" icon={Plus} onPress={() => router.push('/requests/new')} />
+      {party === 'requesterId' && (
+        <FloatingButton label="New request" icon={Plus} onPress={() => router.push('/requests/new')} />
+      )}
     </>
   );
 }
