@@ -16,6 +16,7 @@ import { useImportRequests } from './import-requests';
 import { listPreviewRows } from './preview-rows';
 import { PreviewTable } from './PreviewTable';
 import { SaveMappingButton } from './SaveMappingButton';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 interface PreviewStepProps {
   fileName: string;
@@ -38,6 +39,8 @@ export function PreviewStep({
 }: PreviewStepProps): ReactNode {
   const { mapping } = choice;
   const isOffline = useIsOffline();
+  // Generate appears where the previous step's Next was.
+  const isGuarded = useDoubleTapGuard();
   const [skipDuplicates, setSkipDuplicates] = useState(true);
   const input = useMemo(() => ({ ...table, mapping, skipDuplicates }), [table, mapping, skipDuplicates]);
   const { previewQuery, startBatch } = useImportRequests(input);
@@ -88,7 +91,7 @@ export function PreviewStep({
           <Button
             variant="primary"
             label="Generate"
-            loading={generation.isSubmitting || isFetching}
+            loading={generation.isSubmitting || isFetching || isGuarded}
             disabled={isOffline || !hasTasks}
             onPress={generation.submit}
           />
