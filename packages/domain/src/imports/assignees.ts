@@ -9,7 +9,7 @@ import { normaliseText, quoteText } from './text';
 const NAMED_ADDRESS = /[<(] ?([^\s<>()@]+@[^\s<>()]+) ?[>)]$/;
 const SURNAME_FIRST = /^([^,]+), ?([^,]+)$/;
 
-export type ImportSite = Pick<Site, 'id' | 'name' | 'code' | 'timezone' | 'leadId'>;
+export type ImportSite = Pick<Site, 'id' | 'name' | 'code' | 'timezone' | 'leadId'> & Partial<Pick<Site, 'closed'>>;
 
 export interface Directory {
   members: readonly Member[];
@@ -30,6 +30,10 @@ export function toAssigneeKey(text: string): string {
   return (NAMED_ADDRESS.exec(plainText)?.[1] ?? plainText).replace(/^mailto:/, '').replace(SURNAME_FIRST, '$2 $1');
 }
 
+function listSiteSpellings({ name, code }: ImportSite): string[] {
+  return [name, code, `${code} ${name}`, `${code} - ${name}`, `${name} (${code})`];
+}
+
 function indexAssignees({ members, sites }: Directory): Map<string, Assignee[]> {
   const assigneesByKey = new Map<string, Assignee[]>();
   const addAssignee = (assignee: Assignee, texts: string[]): void => {
@@ -40,18 +44,19 @@ function indexAssignees({ members, sites }: Directory): Map<string, Assignee[]> 
   for (const member of members) addAssignee({ member }, [member.id, member.name, member.email ?? '']);
   for (const site of sites) {
     const member = members.find(({ id }) => id === site.leadId);
-    if (member) addAssignee({ member, site }, [site.name, site.code]);
+    if (member) addAssignee({ member, site }, listSiteSpellings(site));
   }
   return assigneesByKey;
 }
 
 function selectAssignee(text: string, candidates: readonly Assignee[]): Assignee | RowError {
-  const activeCandidates = candidates.filter(({ member }) => member.active);
+  const activeCandidates = candidates.filter(({ member, site }) => member.active && !site?.closed);
   if (activeCandidates.length > 1) {
     return new RowError('ambiguous-assignee', `${quoteText(text)} matches more than one member or site.`);
   }
   const assignee = activeCandidates[0] ?? candidates[0];
   if (!assignee) return new RowError('unknown-assignee', `No member matches ${quoteText(text)}.`);
+  if (assignee.site?.closed) return new RowError('unknown-assignee', `${assignee.site.name} is closed.`);
   if (isAssignable(assignee.member)) return assignee;
   const { name, active } = assignee.member;
   return new RowError('unknown-assignee', `${name} ${active ? 'does not have the assignee role' : 'is deactivated'}.`);

@@ -18,7 +18,7 @@ const DATE_PATTERNS = [
 ].map((pattern) => new RegExp(`^${pattern}(?:(?:t|,? (?:at |- )?)(?<time>.+))?$`));
 
 const TIME_PATTERN =
-  /^(?<hour>\d\d?)(?:[:.h](?<minute>[0-5]\d)(?:[:.](?<second>[0-5]\d)(?:[.,]\d+)?)?)? ?(?:(?<period>[ap])\.? ?m\b\.?)? ?(?<zone>[a-z]{1,4}|(?:utc|gmt)?[+-][\d:]+)?$/;
+  /^(?<hour>\d\d?)(?:[:.h](?<minute>[0-5]\d)(?:[:.](?<second>[0-5]\d)(?:[.,]\d+)?)?)? ?(?:(?<period>[ap])\.? ?m\b\.?|uhr|uur|hrs?)? ?(?<zone>[a-z]{1,4}|(?:utc|gmt)?[+-][\d:]+)?$/;
 
 export interface ParsedTime {
   hour: number;

@@ -10,10 +10,12 @@ const RELATIVE_DATE = /^(?:today|(?<tomorrow>tomorrow)|in (?<dayCount>\d{1,3}) d
 // From 2009 to 2091, so that most other numbers are not taken for dates.
 const SERIAL_DATE = /^[4-6]\d{4}(?:[.,]\d+)?$/;
 const SERIAL_DATE_EPOCH = '1899-12-30T00:00:00Z';
+// How databases print a date that has no time. A workbook's date cell at midnight also counts as having none.
+const ZERO_TIME_SUFFIX = /(?:T|,? )(?:0?0:00:00(?:\.0+)?|12:00:00\sAM)$/i;
 
 /** Like `parseDateText`, but also accepts the serial number that remains when a date cell loses its format. */
 export function parseDueCell(text: string): ParsedDate | undefined {
-  if (!SERIAL_DATE.test(text)) return parseDateText(text);
+  if (!SERIAL_DATE.test(text)) return parseDateText(text.replace(ZERO_TIME_SUFFIX, ''));
   const seconds = Math.round((Number(text.replace(',', '.')) * DAY_MS) / SECOND_MS);
   return parseDateText(addMilliseconds(SERIAL_DATE_EPOCH, seconds * SECOND_MS).replace(/(T00:00:00)?\.000Z/, ''));
 }

@@ -26,6 +26,11 @@ test('columns are proposed from their contents', () => {
   expect(columns).toEqual({ dueTime: 'B', dueDate: 'C', assignee: 'D', title: 'E', template: 'F' });
 });
 
+test('the notes of a sale are not proposed as the description', () => {
+  const { columns } = proposeForRow({ Item: 'Tea', 'Billing Name': 'Jo Bloggs', Notes: 'Call me on 0700 900 123' });
+  expect(columns).toEqual({ title: 'Item' });
+});
+
 test('a column of past dates is not proposed', () => {
   expect(proposeForRow({ Item: 'Tea', Date: '2026-03-04', Time: '09:30' }).columns).toEqual({ title: 'Item' });
 });

@@ -45,6 +45,10 @@ export function describeColumns(table: SourceTable): Column[] {
   }));
 }
 
+function isCustomerColumn({ name }: Column): boolean {
+  return CUSTOMER_HEADER.test(normaliseHeader(name));
+}
+
 function scoreHeader(field: MappedField, { name }: Column): number {
   const header = normaliseHeader(name);
   const [strongHint, weakHint] = HEADER_HINTS[field];
@@ -57,9 +61,7 @@ export function proposeColumns(columns: readonly Column[], context: ProposalCont
   const resolveAssignee = createAssigneeResolver(context, []);
   const resolveTemplate = createTemplateResolver(context.templates);
   const proposal: Mapping['columns'] = {};
-  const freeColumns = new Set(
-    columns.filter(({ name, samples }) => samples.length > 0 && !CUSTOMER_HEADER.test(normaliseHeader(name))),
-  );
+  const freeColumns = new Set(columns.filter((column) => column.samples.length > 0 && !isCustomerColumn(column)));
 
   const proposeField = (field: MappedField, scoreCell: (text: string) => number, minCellScore = 0): void => {
     const candidates = [...freeColumns]
@@ -85,6 +87,7 @@ export function proposeColumns(columns: readonly Column[], context: ProposalCont
     proposeField('dueTime', (text) => Number(/[:m]/i.test(text) && !!parseTimeText(text)), MIN_SCORE);
   proposeField('title', (text) => Number(isLabel(text)));
   proposeField('template', (text) => Number(typeof resolveTemplate(text) === 'string'));
-  proposeField('description', () => 0);
+  // The notes and details of a sale or an order hold its customer's messages and links to its receipt.
+  if (!columns.some(isCustomerColumn)) proposeField('description', () => 0);
   return proposal;
 }

@@ -81,7 +81,7 @@ const errorRowSchema = z.object({
 export type ErrorRow = z.infer<typeof errorRowSchema>;
 export type RowErrorCode = ErrorRow['code'];
 
-const skippedRowSchema = z.object({ row: z.int(), kind: z.enum(['blank', 'header', 'totals', 'duplicate']) });
+const skippedRowSchema = z.object({ row: z.int(), kind: z.enum(['blank', 'header', 'footer', 'totals', 'duplicate']) });
 export type SkippedRow = z.infer<typeof skippedRowSchema>;
 
 const importPlanSchema = z.object({

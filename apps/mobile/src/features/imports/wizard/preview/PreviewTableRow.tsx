@@ -112,6 +112,7 @@ export function SkippedTableRow({ skippedRow: { row, kind, rowCount } }: { skipp
   const reason = {
     blank: formatCount(rowCount, 'blank row'),
     header: 'repeated header',
+    footer: 'page footer',
     totals: 'totals',
     duplicate: 'imported before',
   }[kind];
