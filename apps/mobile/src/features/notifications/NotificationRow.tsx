@@ -1,6 +1,7 @@
 import type { Notification } from '@trm/domain/notifications/schemas';
 import BellDot from 'lucide-react-native/icons/bell-dot';
 import type { ReactNode } from 'react';
+import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { formatInstant } from '../../ui/locale';
 import { useNow } from '../../ui/now';
@@ -18,16 +19,13 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, isUnread, ...rowProps }: NotificationRowProps): ReactNode {
   const { title, body, data, createdAt } = notification;
   return (
-    <ListRow
-      {...rowProps}
-      title={title}
-      subtitle={body}
-      icon={KIND_PRESENTATIONS[data.kind].icon}
-      trailing={isUnread && <Tag label="Unread" icon={BellDot} tone="info" />}
-    >
-      <Text variant="bodySmall" tone="faint">
-        {formatInstant(createdAt, useNow())}
-      </Text>
+    <ListRow {...rowProps} title={title} subtitle={body} icon={KIND_PRESENTATIONS[data.kind].icon}>
+      <Row wrap>
+        {isUnread && <Tag label="Unread" icon={BellDot} tone="info" />}
+        <Text variant="bodySmall" tone="faint">
+          {formatInstant(createdAt, useNow())}
+        </Text>
+      </Row>
     </ListRow>
   );
 }

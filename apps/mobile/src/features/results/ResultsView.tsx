@@ -1,16 +1,16 @@
 import { resultSummarySchema, type ResultScope } from '@trm/domain/results/schemas';
 import { isEqual } from 'es-toolkit';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { formatCount } from '../../ui/locale';
 import { useNow } from '../../ui/now';
 import { ActionBar, Screen } from '../../ui/Screen';
-import { EmptyState, ErrorState, LoadingState } from '../../ui/states';
+import { ErrorState, LoadingState } from '../../ui/states';
 import { ExportButton } from '../exports/ExportButton';
 import { useServerQuery } from '../sync/server-data';
 import { NoMatches } from '../tasks/list/NoMatches';
+import { NoResults } from './NoResults';
 import { DEFAULT_RESULT_CHOICES, ResultFilterBar, toResultFilter } from './ResultFilterBar';
 import { ResultTable } from './table/ResultTable';
 import { useAcceptance } from './use-acceptance';
@@ -38,15 +38,7 @@ export function ResultsView({ title, scope }: { title: string; scope: ResultScop
     const error = rows.error ?? summary.error;
     if (error) return <ErrorState error={error} onRetry={retryQueries} />;
     if (rows.isLoading || summary.isPending) return <LoadingState />;
-    if (isEqual(choices, DEFAULT_RESULT_CHOICES)) {
-      return (
-        <EmptyState
-          icon={Table}
-          title="No results yet"
-          message="Tasks and their answers appear here once they are handed out."
-        />
-      );
-    }
+    if (isEqual(choices, DEFAULT_RESULT_CHOICES)) return <NoResults templateId={scope.templateId} />;
     return <NoMatches onClear={() => setChoices(DEFAULT_RESULT_CHOICES)} />;
   };
 

@@ -10,6 +10,7 @@ import { formatCalendarDate } from '../../ui/locale';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useMemberName } from '../members/member-names';
+import { useMarkRecordRead } from '../notifications/use-mark-record-read';
 import { useRecord } from '../sync/records';
 import { formatDueOffset } from './DueOffsetField';
 import { LatestTasks } from './LatestTasks';
@@ -20,9 +21,11 @@ import { ScheduleLoader } from './ScheduleLoader';
 import { ScheduleNotice } from './ScheduleNotice';
 import { ScheduleStatusTag } from './ScheduleStatusTag';
 
+const MAX_NAME_COUNT = 12;
+
 function ScheduleFacts({ schedule }: { schedule: Schedule }): ReactNode {
   const { taskDraft, startDate, endDate } = schedule;
-  const audienceText = useAudienceText(getAudience(taskDraft));
+  const audienceText = useAudienceText(getAudience(taskDraft), MAX_NAME_COUNT);
   const creatorName = useMemberName(schedule.creatorId);
   const template = useRecord('template', taskDraft.templateId);
   return (
@@ -47,6 +50,7 @@ interface ScheduleDetailProps {
 }
 
 export function ScheduleDetail({ scheduleId, onBack, onDeleted }: ScheduleDetailProps): ReactNode {
+  useMarkRecordRead(scheduleId);
   return (
     <ScheduleLoader scheduleId={scheduleId} onBack={onBack}>
       {(schedule) => (

@@ -9,7 +9,6 @@ import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { ListDetail, type ListSelection } from '../../ui/ListDetail';
-import { formatInstant } from '../../ui/locale';
 import { useNow } from '../../ui/now';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
@@ -18,9 +17,11 @@ import { usePermission } from '../sync/records';
 import { useServerList } from '../sync/server-data';
 import { ServerListFooter } from '../sync/ServerListFooter';
 import { getSchedulePath } from './schedule-data';
-import { describeRecurrence, useAudienceText } from './schedule-text';
+import { describeNextRun, describeRecurrence, useAudienceText } from './schedule-text';
 import { ScheduleDetail } from './ScheduleDetail';
 import { ScheduleStatusTag } from './ScheduleStatusTag';
+
+const MAX_NAME_COUNT = 3;
 
 const DETAIL_PLACEHOLDER = (
   <EmptyState icon={Repeat} title="Recurring work" message="Choose a schedule to see its next runs and its tasks." />
@@ -28,7 +29,7 @@ const DETAIL_PLACEHOLDER = (
 
 function ScheduleRow({ schedule, openId, onOpen }: ListSelection & { schedule: Schedule }): ReactNode {
   const now = useNow();
-  const audienceText = useAudienceText(getAudience(schedule.taskDraft));
+  const audienceText = useAudienceText(getAudience(schedule.taskDraft), MAX_NAME_COUNT);
   return (
     <ListRow
       title={schedule.taskDraft.title}
@@ -39,7 +40,9 @@ function ScheduleRow({ schedule, openId, onOpen }: ListSelection & { schedule: S
       <Row wrap>
         <ScheduleStatusTag schedule={schedule} />
         {!schedule.paused && schedule.nextRunAt !== null && (
-          <Text variant="bodySmall" tone="faint">{`Next: ${formatInstant(schedule.nextRunAt, now)}`}</Text>
+          <Text variant="bodySmall" tone="faint">
+            {describeNextRun(schedule.nextRunAt, schedule.time, now)}
+          </Text>
         )}
       </Row>
     </ListRow>
