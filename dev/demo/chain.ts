@@ -1,13 +1,11 @@
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '@trm/domain/durations';
 import { createTaskGroupSchema } from '@trm/domain/groups/schemas';
-import type { MemberWrite } from '@trm/server/db/write';
 import { createTaskGroup } from '@trm/server/groups/commands';
 import { createSite } from '@trm/server/sites/commands';
 import { performTaskAction } from '@trm/server/tasks/commands';
 import { selectVisibleTasks } from '@trm/server/tasks/queries';
 import { DEMO_ROUTINES, DEMO_SITES, type DemoRoutine } from './chain-data';
-import { getRelativeInstant, writeAs, type Demo } from './demo';
-import type { PersonKey } from './people';
+import { getRelativeInstant, writeAs, writeHistory, type Demo } from './demo';
 
 /** Newer work is left unreviewed, and may be left undone, so that the manager has something to act on. */
 const SETTLED_AFTER_DAYS = 3;
@@ -16,16 +14,6 @@ function getPastInstant(daysAgo: number, hour: number): string {
   const date = new Date();
   date.setDate(date.getDate() - daysAgo);
   return new Date(date.setHours(hour, 0, 0, 0)).toISOString();
-}
-
-/** `writeAs` without notifications, since weeks of them would fill every inbox. */
-function writeHistory<Outcome>(
-  demo: Demo,
-  person: PersonKey,
-  now: string,
-  operation: (write: MemberWrite) => Promise<Outcome>,
-): Promise<Outcome> {
-  return writeAs(demo, person, now, (write) => operation({ ...write, queueNotification: () => undefined }));
 }
 
 async function seedSites(demo: Demo): Promise<string[]> {

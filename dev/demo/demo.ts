@@ -27,3 +27,13 @@ export async function writeAs<Outcome>(
   const clock = { getNow: () => now };
   return (await runMemberWrite({ ...services, clock }, { orgId, actorId: memberIds[person] }, operation)).outcome;
 }
+
+/** `writeAs` without notifications, since weeks of them would fill every inbox. */
+export function writeHistory<Outcome>(
+  demo: Demo,
+  person: PersonKey,
+  now: string,
+  operation: (write: MemberWrite) => Promise<Outcome>,
+): Promise<Outcome> {
+  return writeAs(demo, person, now, (write) => operation({ ...write, queueNotification: () => undefined }));
+}

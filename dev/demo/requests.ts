@@ -3,10 +3,11 @@ import { createRequestSchema, type RequestAction } from '@trm/domain/requests/sc
 import { createRequest, performRequestAction } from '@trm/server/requests/commands';
 import { selectRequestTypes } from '@trm/server/requests/queries';
 import { updateRequestType } from '@trm/server/requests/type-commands';
-import { getRelativeInstant, writeAs, type Demo } from './demo';
+import { getRelativeInstant, writeAs, writeHistory, type Demo } from './demo';
 import type { PersonKey } from './people';
 
 const DECISION_DELAY_HOURS = 2;
+const MAX_NOTIFIED_AGE_HOURS = 10 * 24;
 
 interface DemoRequest {
   typeName: 'Leave' | 'Action approval' | 'Petty cash';
@@ -21,7 +22,22 @@ interface DemoRequest {
 
 const APPROVAL: RequestAction = { type: 'approve' };
 
+const PAST_EXPENSES = [
+  { requester: 'imran', daysAgo: 88, amount: '34.00', purpose: 'Window cleaner' },
+  { requester: 'ben', daysAgo: 61, amount: '8.75', purpose: 'Light bulbs' },
+  { requester: 'zoe', daysAgo: 54, amount: '22.40', purpose: 'Price labels' },
+  { requester: 'tomasz', daysAgo: 33, amount: '15.00', purpose: 'A spare key' },
+  { requester: 'carla', daysAgo: 19, amount: '11.20', purpose: 'Mop heads' },
+] as const;
+
 const DEMO_REQUESTS: DemoRequest[] = [
+  ...PAST_EXPENSES.map(({ daysAgo, purpose, ...expense }): DemoRequest => ({
+    ...expense,
+    typeName: 'Petty cash',
+    ageInHours: 24 * daysAgo,
+    values: { purpose },
+    decision: APPROVAL,
+  })),
   {
     typeName: 'Leave',
     requester: 'leo',
@@ -75,12 +91,13 @@ export async function seedRequests(demo: Demo): Promise<void> {
     const typeId = requestTypes.find(({ name }) => name === typeName)?.id;
     const [startDate, endDate] = dayOffsets.map((dayOffset) => getDatePart(getRelativeInstant(24 * dayOffset)));
     const input = createRequestSchema.parse({ ...content, typeId, startDate, endDate });
-    const { id } = await writeAs(demo, requester, getRelativeInstant(-ageInHours), (write) =>
+    const writeAsPerson = ageInHours > MAX_NOTIFIED_AGE_HOURS ? writeHistory : writeAs;
+    const { id } = await writeAsPerson(demo, requester, getRelativeInstant(-ageInHours), (write) =>
       createRequest(write, input),
     );
     if (!decision) continue;
     const decider = requester === 'maria' ? 'priya' : 'maria';
     const decidedAt = getRelativeInstant(DECISION_DELAY_HOURS - ageInHours);
-    await writeAs(demo, decider, decidedAt, (write) => performRequestAction(write, id, decision));
+    await writeAsPerson(demo, decider, decidedAt, (write) => performRequestAction(write, id, decision));
   }
 }
