@@ -61,7 +61,7 @@ export async function startServer({
 
   const changeBus = new ChangeBus(pool, logger);
   await changeBus.start();
-  const services: Services = { ...externalServices, db, changeBus, logger };
+  const services: Services = { ...externalServices, pool, db, changeBus, logger };
 
   await configureApp(app, { services, routes: ROUTES, webAppDirectory });
   const url = await listenOnPort(app, settings);

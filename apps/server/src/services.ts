@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import type pg from 'pg';
 import type { ChangeBus } from './changes/change-bus';
 import type { Database } from './db/database';
 import type { FileStore } from './files/file-store';
@@ -23,6 +24,7 @@ export interface ExternalServices {
 }
 
 export interface Services extends ExternalServices {
+  pool: pg.Pool;
   db: Database;
   changeBus: ChangeBus;
   logger: Logger;

@@ -27,21 +27,3 @@ export async function getHeadPosition({ db, actor }: ReadContext): Promise<FeedP
     .executeTakeFirstOrThrow();
   return { version, changedAt, roles: actor.roles.join() };
 }
-
-/** Whether the log still leads from `position` to `head`. It is pruned from the oldest version up. */
-export async function isResumable(
-  { db, actor }: ReadContext,
-  position: FeedPosition,
-  head: FeedPosition,
-): Promise<boolean> {
-  if (position.roles !== head.roles || position.version > head.version) return false;
-  if (position.version === head.version) return position.changedAt === head.changedAt;
-  const logRow = await db
-    .selectFrom('changes')
-    .select('changedAt')
-    .where('orgId', '=', actor.orgId)
-    .where('version', '=', position.version)
-    .limit(1)
-    .executeTakeFirst();
-  return logRow?.changedAt === position.changedAt;
-}

@@ -1,12 +1,12 @@
 import { parseInput, ValidationError } from '@trm/domain/errors';
+import type { Actor } from '@trm/domain/members/permissions';
 import { subscribeFrameSchema, type ServerFrame, type SubscribeFrame } from '@trm/domain/sync/changes';
 import type { WebSocket } from '@fastify/websocket';
-import { encodeCursor } from '../db/pagination';
+import { isEqual } from 'es-toolkit';
 import { toProblem } from '../http/problems';
 import type { Services } from '../services';
-import { authenticateToken, requireActor } from '../sign-in/sessions';
-import { getHeadPosition, listScopes } from './cursor';
-import { readChanges } from './queries';
+import { listScopes } from './cursor';
+import type { FeedReader } from './feed-reader';
 
 const SUBSCRIBE_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 30_000;
@@ -25,6 +25,8 @@ function parseFrame(text: string): SubscribeFrame {
 /** Pushes one member's change pages to one socket. */
 export class FeedConnection {
   private subscription: SubscribeFrame | undefined;
+  /** As of the previous push. */
+  private actor: Actor | undefined;
   private unsubscribe: (() => void) | undefined;
   private isPushing = false;
   private isPushRequested = false;
@@ -32,6 +34,7 @@ export class FeedConnection {
 
   constructor(
     private readonly services: Services,
+    private readonly reader: FeedReader,
     private readonly socket: WebSocket,
     private readonly orgId: string,
   ) {}
@@ -88,22 +91,28 @@ export class FeedConnection {
   }
 
   private async pushChanges(subscription: SubscribeFrame): Promise<void> {
-    const { db, clock, changeBus } = this.services;
-    // Authenticated on every push. Deactivation is itself a change, so it closes the socket at once.
-    const actor = requireActor(await authenticateToken(this.services, subscription.token, this.orgId));
+    const { reader, orgId } = this;
+    const isFirstPush = !this.actor;
+    const knownActor = this.actor ?? (await reader.authenticateMember(subscription.token, orgId));
     if (!this.isOpen()) return;
-    const isFirstPush = !this.unsubscribe;
-    this.unsubscribe ??= changeBus.subscribe(this.orgId, listScopes(actor), () => void this.requestPush());
+    this.unsubscribe ??= this.services.changeBus.subscribe(
+      orgId,
+      listScopes(knownActor),
+      () => void this.requestPush(),
+    );
 
-    const context = { db, actor, now: clock.getNow() };
-    const page = await readChanges(context, subscription.cursor ?? encodeCursor(await getHeadPosition(context)));
-    if (page.fromCursor === null || page.hasMore) {
-      // Snapshots and backlogs are pulled over HTTP, at the client's pace.
-      subscription.cursor = encodeCursor(await getHeadPosition(context));
-      this.sendFrame({ type: 'pull' });
-    } else if (page.items.length > 0 || isFirstPush) {
-      subscription.cursor = page.nextCursor;
-      this.sendFrame({ ...page, type: 'changes' });
+    // Authenticated on every push. Deactivation is itself a change, so it closes the socket at once.
+    const [{ page, nextCursor }, actor] = await Promise.all([
+      reader.readUpdate(knownActor, subscription.cursor ?? undefined),
+      isFirstPush ? knownActor : reader.authenticateMember(subscription.token, orgId),
+    ]);
+    this.actor = actor;
+    if (!isEqual(actor.roles, knownActor.roles)) {
+      // The page was read with the former roles.
+      this.isPushRequested = true;
+    } else if (!page || page.items.length > 0 || isFirstPush) {
+      subscription.cursor = nextCursor;
+      this.sendFrame(page ? { type: 'changes', ...page } : { type: 'pull' });
     }
   }
 

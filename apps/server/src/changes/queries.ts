@@ -5,10 +5,9 @@ import { CACHE_RETENTION_MS, RECORD_KINDS, type SyncedRecord } from '@trm/domain
 import { decodeCursor, encodeCursor } from '../db/pagination';
 import type { ReadContext } from '../db/selection';
 import { loadPinnedVersions } from '../forms/queries';
-import { feedPositionSchema, getHeadPosition, isResumable, listScopes, type FeedPosition } from './cursor';
+import { feedPositionSchema, getHeadPosition, type FeedPosition } from './cursor';
 import { RECORD_LOADERS } from './loaders';
-
-const CHANGES_PER_PAGE = 500;
+import { CHANGES_PER_PAGE, readLogPage, type LogPage } from './log';
 
 interface ChangeSet {
   items: Change[];
@@ -30,36 +29,19 @@ async function readSnapshot(context: ReadContext, { snapshot, ...position }: Fee
   return { items, position, hasMore: head.version > position.version };
 }
 
-/** Reads the records logged after `position`. A page ends on a version boundary, so it may exceed its size. */
-async function readLog(context: ReadContext, position: FeedPosition, head: FeedPosition): Promise<ChangeSet> {
-  if (position.version === head.version) return { items: [], position: head, hasMore: false };
-  const { db, actor } = context;
-  const unreadRows = db
-    .selectFrom('changes')
-    .where('orgId', '=', actor.orgId)
-    .where('scope', 'in', listScopes(actor))
-    .where('version', '>', position.version)
-    .orderBy('version');
-  const pageEndVersion = unreadRows
-    .select('version')
-    .offset(CHANGES_PER_PAGE - 1)
-    .limit(1);
-  const rows = await unreadRows
-    .select(['kind', 'recordId', 'version', 'changedAt'])
-    .where((eb) => eb('version', '<=', eb.fn<number>('least', [pageEndVersion, eb.val(head.version)])))
-    .execute();
-
+/** Loads the current state of the records that `entries` name. */
+async function loadLoggedRecords(context: ReadContext, { head, entries }: LogPage): Promise<ChangeSet> {
   const items: Change[] = [];
-  for (const kind of new Set(rows.map((row) => row.kind))) {
-    const ids = [...new Set(rows.filter((row) => row.kind === kind).map(({ recordId }) => recordId))];
+  for (const kind of new Set(entries.map((entry) => entry.kind))) {
+    const ids = [...new Set(entries.filter((entry) => entry.kind === kind).map(({ recordId }) => recordId))];
     const records: SyncedRecord[] = await RECORD_LOADERS[kind](context, { ids });
     const recordsById = new Map(records.map((record) => [record.id, record]));
     items.push(...ids.map((id) => ({ kind, id, record: recordsById.get(id) ?? null })));
   }
 
-  const pageEndRow = rows[CHANGES_PER_PAGE - 1];
-  if (!pageEndRow) return { items, position: head, hasMore: false };
-  const { version, changedAt } = pageEndRow;
+  const pageEndEntry = entries[CHANGES_PER_PAGE - 1];
+  if (!pageEndEntry) return { items, position: head, hasMore: false };
+  const { version, changedAt } = pageEndEntry;
   return { items, position: { ...head, version, changedAt }, hasMore: version < head.version };
 }
 
@@ -73,18 +55,17 @@ function listPins({ record }: Change): TemplatePin[] {
 /** Returns the page after `cursor`, or the first page of a snapshot if `cursor` is absent or no longer usable. */
 export async function readChanges(context: ReadContext, cursor: string | undefined): Promise<ChangePage> {
   const position = cursor ? decodeCursor(cursor, feedPositionSchema) : undefined;
-  const head = await getHeadPosition(context);
-  const canResume = position !== undefined && (await isResumable(context, position, head));
+  const logPage = position && (await readLogPage(context, position));
   const changeSet =
-    canResume && !position.snapshot
-      ? await readLog(context, position, head)
-      : await readSnapshot(context, canResume ? position : head);
+    logPage && !position.snapshot
+      ? await loadLoggedRecords(context, logPage)
+      : await readSnapshot(context, logPage ? position : await getHeadPosition(context));
 
   const versions = await loadPinnedVersions(context.db, context.actor.orgId, changeSet.items.flatMap(listPins));
   const versionItems = Array.from(versions, ([id, record]): Change => ({ kind: 'templateVersion', id, record }));
   return {
     items: [...versionItems, ...changeSet.items],
-    fromCursor: canResume && cursor ? cursor : null,
+    fromCursor: logPage && cursor ? cursor : null,
     nextCursor: encodeCursor(changeSet.position),
     version: changeSet.position.version,
     hasMore: changeSet.hasMore,

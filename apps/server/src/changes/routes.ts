@@ -2,10 +2,13 @@ import { parseInput } from '@trm/domain/errors';
 import { changePageSchema, changesQuerySchema } from '@trm/domain/sync/changes';
 import { getReadContext, orgParamsSchema, type App } from '../http/routing';
 import { FeedConnection } from './feed-connection';
+import { FeedReader } from './feed-reader';
 import { readChanges } from './queries';
 import { listConfirmedKeys } from './receipts';
 
 export function registerChangeRoutes(app: App): void {
+  const feedReader = new FeedReader(app.services);
+
   app.get(
     '/orgs/:orgId/changes',
     {
@@ -35,7 +38,7 @@ export function registerChangeRoutes(app: App): void {
       schema: { summary: 'WebSocket that pushes the same pages', params: orgParamsSchema },
     },
     (socket, request) => {
-      new FeedConnection(app.services, socket, parseInput(orgParamsSchema, request.params).orgId).start();
+      new FeedConnection(app.services, feedReader, socket, parseInput(orgParamsSchema, request.params).orgId).start();
     },
   );
 }

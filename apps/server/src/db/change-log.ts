@@ -1,7 +1,7 @@
 import type { RecordKind } from '@trm/domain/sync/records';
 import { sql } from 'kysely';
-import type { Database } from './database';
 import type { ReceiptKey } from './receipts';
+import type { Transaction } from './transaction';
 
 export interface ChangeEntry {
   /** A member's id, or the organisation's id for records that every member holds. */
@@ -19,15 +19,16 @@ interface Commit {
 }
 
 /**
- * Increments the organisation's version, appends `changes` under it and completes the receipt. Returns the version.
+ * Increments the organisation's version, appends `changes` under it, completes the receipt and commits.
+ * Returns the version.
  * The counter's row lock lasts until commit, so versions commit in order and a reader misses none.
- * It also serialises the organisation's writers, so this must be the transaction's last statement.
+ * It also serialises the organisation's writers, so this is the transaction's last statement.
  */
-export async function appendToChangeLog(transaction: Database, commit: Commit): Promise<number> {
+export async function commitChanges(transaction: Transaction, commit: Commit): Promise<number> {
   const { orgId, now, changes, receiptKey, outcome } = commit;
   // A version without a log row could not be recognised as a cursor.
   const hasChanges = changes.length > 0;
-  const { rows } = await sql<{ version: number }>`
+  const [head] = await transaction.commitWith(sql<{ version: number }>`
     with head as (
       update organisation_versions
       set version = version + ${hasChanges ? 1 : 0}, changed_at = coalesce(${hasChanges ? now : null}, changed_at)
@@ -43,8 +44,7 @@ export async function appendToChangeLog(transaction: Database, commit: Commit): 
       where receipts.org_id = ${orgId} and member_id = ${receiptKey?.memberId ?? null} and key = ${receiptKey?.key ?? null}
     )
     select version from head
-  `.execute(transaction);
-  const [head] = rows;
+  `);
   if (!head) throw new Error(`organisation_versions has no row for org_id ${orgId}`);
   return head.version;
 }

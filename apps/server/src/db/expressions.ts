@@ -1,13 +1,26 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { createQueryId, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { CUSTOM_PLAN_COMMENT } from './connection';
+import { SnakeCaseCompiler } from './dialect';
+
+/** Has the enclosing statement planned for its parameters on every run. For conditions whose best index depends on them. */
+export function withCustomPlan(condition: Expression<SqlBool>): RawBuilder<SqlBool> {
+  return sql`${sql.raw(CUSTOM_PLAN_COMMENT)} (${condition})`;
+}
+
+/** Compiles a large `fragment` without parameters once, instead of as part of every query. */
+export function precompileFragment<Value>(fragment: RawBuilder<Value>): RawBuilder<Value> {
+  return sql.raw(new SnakeCaseCompiler().compileQuery(fragment.toOperationNode(), createQueryId()).sql);
+}
 
 /** `column = any(values)`: one parameter for any number of values, and valid for none. */
 export function isAnyOf(column: string, values: readonly string[]): RawBuilder<SqlBool> {
-  return sql`${sql.ref(column)} = any(${values})`;
+  // PostgreSQL plans a prepared `any` again on every run when the array is short.
+  return values.length === 1 ? sql`${sql.ref(column)} = ${values[0]}` : sql`${sql.ref(column)} = any(${values})`;
 }
 
 /** Case-insensitive substring match in which `%`, `_` and `\` in `text` are literal. */
 export function containsText(column: string, text: string): RawBuilder<SqlBool> {
-  return sql`${sql.ref(column)} ilike ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
+  return withCustomPlan(sql`${sql.ref(column)} ilike ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`);
 }
 
 /** Formats a `timestamptz` column as ISO 8601 UTC, for use inside JSON, where pg's type parsers do not apply. */

@@ -1,9 +1,8 @@
 import { runMigrations } from 'graphile-worker';
-import { Migrator } from 'kysely';
+import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import type pg from 'pg';
 import { createJobLogger } from '../jobs/runner';
 import type { Logger } from '../services';
-import { createDatabase } from './database';
 import { MIGRATIONS } from './migrations';
 
 /** Migrates the job queue's schema and ours. Servers that start together take turns. */
@@ -13,7 +12,8 @@ export async function migrateDatabase(pool: pg.Pool, logger: Logger): Promise<vo
     await lockClient.query("select pg_advisory_lock(hashtextextended('migrations', 0))");
     await runMigrations({ pgPool: pool, logger: createJobLogger(logger) });
     const migrator = new Migrator({
-      db: createDatabase(pool).withoutPlugins(),
+      // The plain dialect, because a migration holds several statements and cannot be prepared.
+      db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
       provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
     });
     const { error } = await migrator.migrateToLatest();

@@ -1,4 +1,5 @@
 import { ProblemError } from '@trm/domain/errors';
+import { sql } from 'kysely';
 import type { Database } from './database';
 
 export interface ReceiptKey {
@@ -23,12 +24,12 @@ export async function claimReceipt(
   receiptKey: ReceiptKey,
   now: string,
 ): Promise<StoredReceipt | undefined> {
-  const { numInsertedOrUpdatedRows } = await transaction
-    .insertInto('receipts')
-    .values({ ...receiptKey, orgId, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (numInsertedOrUpdatedRows === 1n) return undefined;
+  const { numAffectedRows } = await sql`
+    insert into receipts (org_id, member_id, key, fingerprint, created_at)
+    values (${orgId}, ${receiptKey.memberId}, ${receiptKey.key}, ${receiptKey.fingerprint}, ${now})
+    on conflict do nothing
+  `.execute(transaction);
+  if (numAffectedRows === 1n) return undefined;
 
   const { fingerprint, ...receipt } = await transaction
     .selectFrom('receipts')

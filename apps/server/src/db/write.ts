@@ -2,19 +2,23 @@ import { NotAMemberError } from '@trm/domain/errors';
 import type { Actor } from '@trm/domain/members/permissions';
 import type { Notification, NotificationMessage } from '@trm/domain/notifications/schemas';
 import type { RecordKind } from '@trm/domain/sync/records';
+import { sql } from 'kysely';
 import { v7 as createTimeOrderedId } from 'uuid';
 import type { Services } from '../services';
-import { appendToChangeLog, type ChangeEntry } from './change-log';
+import { commitChanges, type ChangeEntry } from './change-log';
 import { isPostgresError, type Database } from './database';
-import { insertRows } from './bulk';
 import { acquireLock } from './locks';
 import { claimReceipt, type ReceiptKey } from './receipts';
+import type { RowBuffer } from './row-buffer';
+import { runTransaction } from './transaction';
 
 const MAX_DEADLOCK_RETRIES = 3;
 
 /** One transaction on one organisation's data. */
 export interface Write {
   db: Database;
+  /** Stores rows without a round trip of their own. Later statements see them. */
+  buffer: RowBuffer;
   orgId: string;
   now: string;
   createId: () => string;
@@ -32,6 +36,8 @@ export interface WriteOptions {
   receiptKey?: ReceiptKey;
   /** Serialises the organisation's writes that share this name. Taken before any row lock. */
   lockName?: string;
+  /** The member who writes. They cannot be deactivated or change roles until the commit. */
+  actorId?: string;
 }
 
 export interface WriteResult<Outcome> {
@@ -39,25 +45,43 @@ export interface WriteResult<Outcome> {
   version: number;
 }
 
-type Operation<Context, Outcome> = (write: Context) => Promise<Outcome>;
+/** `actor` is the member `actorId`, if there is one and they are active. */
+type Operation<Outcome> = (write: Write, actor: Actor | undefined) => Promise<Outcome>;
 
-async function runTransaction<Outcome>(
-  { db, clock, changeBus }: Services,
-  { orgId, receiptKey, lockName }: WriteOptions,
-  operation: Operation<Write, Outcome>,
+async function lockActor(db: Database, orgId: string, actorId: string): Promise<Actor | undefined> {
+  const { rows } = await sql<Actor>`
+    select id, org_id, name, roles from members where org_id = ${orgId} and id = ${actorId} and active for share
+  `.execute(db);
+  return rows[0];
+}
+
+async function attemptWrite<Outcome>(
+  { pool, clock, changeBus }: Services,
+  { orgId, receiptKey, lockName, actorId }: WriteOptions,
+  operation: Operation<Outcome>,
 ): Promise<WriteResult<Outcome>> {
   const changes: ChangeEntry[] = [];
   const notifications: (Notification & { orgId: string })[] = [];
 
-  const result = await db.transaction().execute(async (transaction) => {
+  const result = await runTransaction(pool, async (transaction) => {
+    const { db, buffer } = transaction;
     const now = clock.getNow();
-    const receipt = receiptKey && (await claimReceipt(transaction, orgId, receiptKey, now));
-    // The fingerprint matched, so the stored outcome came from this same operation.
-    if (receipt) return receipt as WriteResult<Outcome>;
-    if (lockName) await acquireLock(transaction, `${orgId}:${lockName}`);
+    // One round trip. The statements run in this order.
+    const [receipt, , actor] = await Promise.all([
+      receiptKey && claimReceipt(db, orgId, receiptKey, now),
+      lockName && acquireLock(db, `${orgId}:${lockName}`),
+      actorId === undefined ? undefined : lockActor(db, orgId, actorId),
+    ]);
+    if (receipt) {
+      // Committing waits for the original write's flush, which may still be in progress.
+      await transaction.commitWith(sql`select`);
+      // The fingerprint matched, so the stored outcome came from this same operation.
+      return receipt as WriteResult<Outcome>;
+    }
 
-    const outcome = await operation({
-      db: transaction,
+    const write: Write = {
+      db,
+      buffer,
       orgId,
       now,
       createId: () => createTimeOrderedId(),
@@ -69,10 +93,11 @@ async function runTransaction<Outcome>(
         notifications.push({ ...message, id, orgId, memberId, createdAt: now, readAt: null });
         changes.push({ scope: memberId, kind: 'notification', recordId: id });
       },
-    });
+    };
+    const outcome = await operation(write, actor);
 
-    await insertRows(transaction, 'notifications', notifications);
-    return { outcome, version: await appendToChangeLog(transaction, { orgId, now, changes, receiptKey, outcome }) };
+    buffer.insertRows('notifications', notifications);
+    return { outcome, version: await commitChanges(transaction, { orgId, now, changes, receiptKey, outcome }) };
   });
 
   changeBus.publish(orgId, new Set(changes.map(({ scope }) => scope)));
@@ -83,37 +108,29 @@ async function runTransaction<Outcome>(
 export async function runWrite<Outcome>(
   services: Services,
   options: WriteOptions,
-  operation: Operation<Write, Outcome>,
+  operation: Operation<Outcome>,
 ): Promise<WriteResult<Outcome>> {
   for (let retryCount = 0; ; retryCount++) {
     try {
-      return await runTransaction(services, options, operation);
+      return await attemptWrite(services, options, operation);
     } catch (error) {
       if (!isPostgresError(error, 'deadlockDetected') || retryCount === MAX_DEADLOCK_RETRIES) throw error;
     }
   }
 }
 
-/** `runWrite` as the member `actorId`, who cannot be deactivated or change roles until it commits. */
+/** `runWrite` as the member `actorId`, who must be active. */
 export function runMemberWrite<Outcome>(
   services: Services,
-  { actorId, ...options }: WriteOptions & { actorId: string },
-  operation: Operation<MemberWrite, Outcome>,
+  options: WriteOptions & { actorId: string },
+  operation: (write: MemberWrite) => Promise<Outcome>,
 ): Promise<WriteResult<Outcome>> {
-  return runWrite(services, options, async (write) => {
-    const actor = await write.db
-      .selectFrom('members')
-      .select(['id', 'orgId', 'name', 'roles'])
-      .where('orgId', '=', write.orgId)
-      .where('id', '=', actorId)
-      .where('active', '=', true)
-      .forShare()
-      .executeTakeFirst();
+  return runWrite(services, options, (write, actor) => {
     if (!actor) throw new NotAMemberError();
 
     return operation({
-      ...write,
       actor,
+      ...write,
       // Members are not notified of their own actions.
       queueNotification: (memberId, message) => {
         if (memberId !== actor.id) write.queueNotification(memberId, message);

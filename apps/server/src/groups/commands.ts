@@ -60,7 +60,7 @@ export async function createTaskGroup(
         { ...write, assignee: member, template, origin: { groupId } },
       ),
     );
-  await insertTasks(write, tasks);
+  insertTasks(write, tasks);
   for (const task of tasks) queueTaskNotifications(write, { previous: null, current: task }, write.actor.name);
   return { id: groupId, taskCount: tasks.length };
 }

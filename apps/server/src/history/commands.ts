@@ -1,6 +1,5 @@
 import type { FormResponse } from '@trm/domain/forms/schemas';
 import type { StatusEvent } from '@trm/domain/history/events';
-import { insertRows } from '../db/bulk';
 import type { Write } from '../db/write';
 import { attachPhotos } from '../files/attachments';
 
@@ -15,20 +14,17 @@ export interface Revision<Item> {
 }
 
 /** Inserts the events that each revision appended to its record's history. */
-export async function insertNewEvents(
-  { db, orgId }: Write,
-  revisions: readonly Revision<WithHistory>[],
-): Promise<void> {
+export function insertNewEvents({ buffer, orgId }: Write, revisions: readonly Revision<WithHistory>[]): void {
   const rows = revisions.flatMap(({ previous, current }) =>
     current.history
-      .map((event, historyIndex) => ({ ...event, orgId, historyIndex }))
+      .map((event, historyIndex) => ({ orgId, historyIndex, ...event }))
       .slice(previous?.history.length ?? 0),
   );
-  await insertRows(db, 'statusEvents', rows);
+  buffer.insertRows('statusEvents', rows);
 }
 
 /** Inserts `response` and attaches its photos to the task or request `parentId`. */
 export async function insertResponse(write: Write, parentId: string, response: FormResponse): Promise<void> {
   await attachPhotos(write, parentId, response);
-  await insertRows(write.db, 'responses', [{ ...response, orgId: write.orgId }]);
+  write.buffer.insertRows('responses', [{ orgId: write.orgId, ...response }]);
 }

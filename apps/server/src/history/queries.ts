@@ -1,7 +1,7 @@
 import { formResponseSchema, type FormResponse } from '@trm/domain/forms/schemas';
 import { statusEventSchema, type StatusEvent } from '@trm/domain/history/events';
 import { sql, type RawBuilder } from 'kysely';
-import { formatInstant } from '../db/expressions';
+import { formatInstant, precompileFragment } from '../db/expressions';
 import { applySelection, type ReadContext, type Selection } from '../db/selection';
 import type { Tables } from '../db/tables';
 import { hasVisibleParent } from './visibility';
@@ -24,11 +24,11 @@ function aggregateChildren<Child>(
     const reference = `child.${column}`;
     return sql`${sql.lit(column)}, ${INSTANT_COLUMNS.has(column) ? formatInstant(reference) : sql.ref(reference)}`;
   });
-  return sql`(
+  return precompileFragment(sql`(
     select coalesce(json_agg(json_build_object(${sql.join(properties)}) order by ${sql.ref(`child.${orderColumn}`)}), '[]')
     from ${sql.table(name)} as child
     where child.org_id = ${sql.ref(`${parentTable}.orgId`)} and child.parent_id = ${sql.ref(`${parentTable}.id`)}
-  )`;
+  )`);
 }
 
 /** A subquery for the events of each row of `parentTable`, oldest first. */

@@ -10,7 +10,7 @@ import type { z } from 'zod';
 import type { Services } from '../services';
 import type { Settings } from '../settings';
 import { registerAccessControl } from './access';
-import { LOG_SERIALIZERS } from './logging';
+import { LOG_SERIALIZERS, RequestLogController } from './logging';
 import { registerOpenApi, registerOperationRoutes } from './operations';
 import { sendProblem } from './problems';
 import type { RegisterRoutes } from './routing';
@@ -41,6 +41,7 @@ export function createApp(settings: Settings, logStream: LogStream | undefined):
     frameworkErrors: (error, request, reply) => void sendProblem(error, request, reply),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     logger: { level: settings.LOG_LEVEL, serializers: LOG_SERIALIZERS, stream: logStream },
+    logController: new RequestLogController(),
   });
 }
 
@@ -70,7 +71,7 @@ export async function configureApp(
       exposedHeaders: [VERSION_HEADER, 'content-disposition', 'retry-after'],
     });
   }
-  await registerSecurityHeaders(app);
+  registerSecurityHeaders(app);
   await app.register(compress, { threshold: MIN_COMPRESSED_BYTES, globalDecompression: false });
   await app.register(rateLimit, { global: false });
   await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
@@ -79,6 +80,7 @@ export async function configureApp(
 
   await app.register(async (api) => {
     registerAccessControl(api);
-    for (const registerRoutes of [registerOperationRoutes, ...routes]) await registerRoutes(api);
+    registerOperationRoutes(api);
+    for (const registerRoutes of routes) await registerRoutes(api);
   });
 }

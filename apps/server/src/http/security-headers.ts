@@ -1,11 +1,12 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
-export async function registerSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+export function registerSecurityHeaders(app: FastifyInstance): void {
+  // Built once. @fastify/helmet would parse these options again for every request.
+  const setHeaders = helmet({
     // Other hosts under the operator's domain are not ours to pin to HTTPS.
     strictTransportSecurity: { includeSubDomains: false },
     contentSecurityPolicy: {
@@ -27,4 +28,5 @@ export async function registerSecurityHeaders(app: FastifyInstance): Promise<voi
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

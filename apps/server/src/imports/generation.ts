@@ -75,7 +75,7 @@ async function generateChunk(write: MemberWrite, batchId: string): Promise<boole
     }),
   }));
   const tasks = outcomes.flatMap(({ result }) => (result instanceof RowError ? [] : [result]));
-  await insertTasks(write, tasks);
+  insertTasks(write, tasks);
   await saveOutcomes(write, batchId, outcomes);
   await notifyNewAssignees(write, batchId, tasks, creator.name);
   return pendingTasks.length > chunk.length;

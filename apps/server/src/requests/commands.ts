@@ -54,7 +54,7 @@ export async function performRequestAction(
   await requestRow.forNoKeyUpdate().execute();
   const previous = requireRecord(await loadRequests(write, { ids: [requestId] }), 'request');
   const current = applyRequestAction(previous, action, write);
-  await updateRequests(write, [{ previous, current, typeName, senderName: write.actor.name }]);
+  updateRequests(write, [{ previous, current, typeName, senderName: write.actor.name }]);
 
   const dateRange = getDateRange(current);
   if (createsAbsence && dateRange) {

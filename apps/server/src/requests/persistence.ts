@@ -1,7 +1,6 @@
 import { listRequestMessages, type RequestNames } from '@trm/domain/requests/notifications';
 import type { ApprovalRequest, RequestSummary } from '@trm/domain/requests/schemas';
 import { compact, omit } from 'es-toolkit';
-import { insertRows, updateRows } from '../db/bulk';
 import type { Write } from '../db/write';
 import { insertNewEvents, insertResponse, type Revision } from '../history/commands';
 
@@ -18,15 +17,15 @@ function publishRevision(write: Write, { previous, current, ...names }: RequestR
 }
 
 export async function insertRequest(write: Write, revision: RequestRevision): Promise<void> {
-  await insertRows(write.db, 'requests', [toRow(revision)]);
+  write.buffer.insertRows('requests', [toRow(revision)]);
   await insertResponse(write, revision.current.id, revision.current.response);
-  await insertNewEvents(write, [revision]);
+  insertNewEvents(write, [revision]);
   publishRevision(write, revision);
 }
 
 /** The requests' rows must be locked. */
-export async function updateRequests(write: Write, revisions: readonly RequestRevision[]): Promise<void> {
-  await updateRows(write.db, 'requests', write.orgId, revisions.map(toRow));
-  await insertNewEvents(write, revisions);
+export function updateRequests(write: Write, revisions: readonly RequestRevision[]): void {
+  write.buffer.updateRows('requests', write.orgId, revisions.map(toRow));
+  insertNewEvents(write, revisions);
   for (const revision of revisions) publishRevision(write, revision);
 }

@@ -49,5 +49,5 @@ export async function reroutePendingRequests(write: Write): Promise<void> {
     const change = routeChanges.get(previous.id);
     return change ? [{ ...change, previous, current: rerouteRequest(previous, change.route, write) }] : [];
   });
-  await updateRequests(write, revisions);
+  updateRequests(write, revisions);
 }

@@ -9,7 +9,8 @@ import type { ReadContext } from '../db/selection';
 import type { Tables } from '../db/tables';
 import { loadPinnedVersions } from '../forms/queries';
 import { matchesTaskFilter } from '../tasks/filters';
-import { paginateTasks, selectVisibleTasks } from '../tasks/queries';
+import { paginateTasks } from '../tasks/pagination';
+import { selectVisibleTasks } from '../tasks/queries';
 
 /** A subquery for the latest response of each row of `parentTable`. */
 export function selectLatestResponse(parentTable: keyof Tables): RawBuilder<ResultResponse | null> {
@@ -24,7 +25,7 @@ export function selectLatestResponse(parentTable: keyof Tables): RawBuilder<Resu
 
 export function listResults(context: ReadContext, query: TaskListQuery): Promise<Page<ResultRow>> {
   const results = selectVisibleTasks(context).selectAll('tasks').select(selectLatestResponse('tasks').as('response'));
-  return paginateTasks(results, query, context.now);
+  return paginateTasks(context, results, query);
 }
 
 export async function loadAnswerColumns(

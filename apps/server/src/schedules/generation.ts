@@ -57,7 +57,7 @@ export async function runSchedules(
 
   const rows = advancedSchedules.map((schedule) => pick(schedule, ['id', 'lastRunDates', 'lastRunAt', 'nextRunAt']));
   await updateRows(write.db, 'schedules', write.orgId, rows);
-  await insertTasks(write, tasks);
+  insertTasks(write, tasks);
   const memberNames = new Map(roster.members.map(({ id, name }) => [id, name]));
   for (const task of tasks) {
     queueTaskNotifications(write, { previous: null, current: task }, memberNames.get(task.creatorId) ?? '');

@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS, MINUTE_MS } from '@trm/domain/durations';
 import { NotAMemberError, ProblemError } from '@trm/domain/errors';
 import type { Actor } from '@trm/domain/members/permissions';
 import type { Session } from '@trm/domain/sign-in/schemas';
+import { sql } from 'kysely';
 import type { Services } from '../services';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
@@ -13,6 +14,13 @@ export interface AuthenticatedSession {
   accountId: string;
   /** The account's active membership of the requested organisation, if any. */
   actor: Actor | null;
+}
+
+interface SessionRow {
+  accountId: string;
+  expiresAt: string;
+  name: string | null;
+  roles: Actor['roles'] | null;
 }
 
 function hashToken(token: string): Buffer {
@@ -52,18 +60,13 @@ export async function authenticateToken(
 ): Promise<AuthenticatedSession> {
   const now = clock.getNow();
   const tokenHash = hashToken(token);
-  const session = await db
-    .selectFrom('sessions')
-    .leftJoin('members', (join) =>
-      join
-        .onRef('members.id', '=', 'sessions.accountId')
-        .on('members.orgId', '=', orgId)
-        .on('members.active', '=', true),
-    )
-    .select(['sessions.accountId', 'sessions.expiresAt', 'members.name', 'members.roles'])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+  // Plain SQL, because the query builder would cost more than the query on every request.
+  const { rows } = await sql<SessionRow>`
+    select account_id, expires_at, name, roles
+    from sessions left join members on members.id = account_id and org_id = ${orgId} and active
+    where token_hash = ${tokenHash} and expires_at > ${now}
+  `.execute(db);
+  const [session] = rows;
   if (!session) throw new ProblemError(401, 'unauthenticated', 'Sign in to continue.');
 
   const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);

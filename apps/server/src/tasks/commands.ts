@@ -1,4 +1,3 @@
-import { getPinnedVersionId } from '@trm/domain/forms/schemas';
 import { buildTask } from '@trm/domain/tasks/create';
 import { listTaskMessages } from '@trm/domain/tasks/notifications';
 import type { CreateTaskInput, Task, TaskAction } from '@trm/domain/tasks/schemas';
@@ -6,11 +5,11 @@ import { applyTaskAction } from '@trm/domain/tasks/transitions';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { requireRecord } from '../db/selection';
 import type { MemberWrite, Write } from '../db/write';
-import { findTemplate, loadPinnedVersions } from '../forms/queries';
+import { findTemplate } from '../forms/queries';
 import type { Revision } from '../history/commands';
 import { lockMember } from '../members/queries';
+import { lockTasks } from './locks';
 import { insertTasks, updateTasks } from './persistence';
-import { loadTasks, selectVisibleTasks } from './queries';
 
 export function queueTaskNotifications(write: Write, { previous, current }: Revision<Task>, actorName: string): void {
   for (const { memberId, message } of listTaskMessages(previous, current, actorName)) {
@@ -22,15 +21,9 @@ export async function createTask(write: MemberWrite, input: CreateTaskInput): Pr
   const assignee = await lockMember(write, input.assigneeId);
   const template = await findTemplate(write.db, write.orgId, input.templateId);
   const task = buildTask(input, { ...write, assignee, template });
-  await insertTasks(write, [task]);
+  insertTasks(write, [task]);
   queueTaskNotifications(write, { previous: null, current: task }, write.actor.name);
   return task;
-}
-
-async function lockTasks(write: MemberWrite, condition: Expression<SqlBool>): Promise<Task[]> {
-  const rows = await selectVisibleTasks(write).select('id').where(condition).orderBy('id').forNoKeyUpdate().execute();
-  // A second statement: after a lock wait, subqueries of the first would still read the old history.
-  return loadTasks(write, { ids: rows.map(({ id }) => id) });
 }
 
 /** Applies `action` to every visible task that meets `condition`. One refusal refuses them all. */
@@ -40,17 +33,10 @@ export async function performTaskActions(
   action: TaskAction,
 ): Promise<Task[]> {
   const assignee = action.type === 'edit' && action.assigneeId ? await lockMember(write, action.assigneeId) : undefined;
-  const tasks = await lockTasks(write, condition);
-  const templateVersions = await loadPinnedVersions(write.db, write.orgId, action.type === 'submit' ? tasks : []);
-
-  const updates = tasks.map((previous) => {
-    const versionId = getPinnedVersionId(previous);
-    const templateVersion = versionId ? templateVersions.get(versionId) : undefined;
-    return {
-      previous,
-      current: applyTaskAction(previous, action, { ...write, assignee, fields: templateVersion?.fields ?? [] }),
-    };
-  });
+  const updates = (await lockTasks(write, condition)).map(({ task, fields }) => ({
+    previous: task,
+    current: applyTaskAction(task, action, { assignee, fields, ...write }),
+  }));
   await updateTasks(write, updates);
   for (const update of updates) queueTaskNotifications(write, update, write.actor.name);
   return updates.map(({ current }) => current);

@@ -2,7 +2,7 @@ import { EQUALITY_FILTERS } from '@trm/domain/tasks/matching';
 import type { TaskFilter } from '@trm/domain/tasks/schemas';
 import { ACTIVE_STATUSES, SUBMITTED_STATUSES } from '@trm/domain/tasks/status';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
-import { containsText, isAnyOf } from '../db/expressions';
+import { containsText, isAnyOf, withCustomPlan } from '../db/expressions';
 import type { Tables } from '../db/tables';
 
 const eb = expressionBuilder<Tables, 'tasks'>();
@@ -38,5 +38,5 @@ export function matchesTaskFilter(filter: TaskFilter, now: string): Expression<S
   if (countedTo) conditions.push(eb(COUNTED_AT, '<=', countedTo));
   if (updatedBefore) conditions.push(eb('tasks.updatedAt', '<', updatedBefore));
   if (search) conditions.push(eb.or([containsText('tasks.title', search), containsText('tasks.description', search)]));
-  return eb.and(conditions);
+  return withCustomPlan(eb.and(conditions));
 }

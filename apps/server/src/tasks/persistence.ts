@@ -1,6 +1,5 @@
-import type { Task, TaskSummary } from '@trm/domain/tasks/schemas';
-import { omit } from 'es-toolkit';
-import { insertRows, updateRows } from '../db/bulk';
+import { taskSummarySchema, type Task, type TaskSummary } from '@trm/domain/tasks/schemas';
+import { pick } from 'es-toolkit';
 import type { Write } from '../db/write';
 import { insertNewEvents, insertResponse } from '../history/commands';
 
@@ -9,14 +8,16 @@ export interface TaskUpdate {
   current: Task;
 }
 
+const TASK_COLUMNS = taskSummarySchema.keyof().options;
+
 function toRow(task: Task): TaskSummary {
-  return omit(task, ['attempts', 'history']);
+  return pick(task, TASK_COLUMNS);
 }
 
 /** Stores tasks made by `buildTask`. Notifying their assignees is left to the caller. */
-export async function insertTasks(write: Write, tasks: readonly Task[]): Promise<void> {
-  await insertRows(write.db, 'tasks', tasks.map(toRow));
-  await insertNewEvents(
+export function insertTasks(write: Write, tasks: readonly Task[]): void {
+  write.buffer.insertRows('tasks', tasks.map(toRow));
+  insertNewEvents(
     write,
     tasks.map((current) => ({ previous: null, current })),
   );
@@ -29,19 +30,18 @@ async function saveLatestAttempt(write: Write, { previous, current }: TaskUpdate
   if (current.attempt > previous.attempt) {
     await insertResponse(write, current.id, response);
   } else if (response.returnComment !== previous.attempts.at(-1)?.returnComment) {
-    await updateRows(write.db, 'responses', write.orgId, [{ id: response.id, returnComment: response.returnComment }]);
+    write.buffer.updateRows('responses', write.orgId, [{ id: response.id, returnComment: response.returnComment }]);
   }
 }
 
 /** Stores the results of `applyTaskAction`. The tasks' rows must be locked. */
 export async function updateTasks(write: Write, updates: readonly TaskUpdate[]): Promise<void> {
-  await updateRows(
-    write.db,
-    'tasks',
-    write.orgId,
-    updates.map(({ current }) => toRow(current)),
+  const changedColumns = TASK_COLUMNS.filter((column) =>
+    updates.some(({ previous, current }) => previous[column] !== current[column]),
   );
-  await insertNewEvents(write, updates);
+  const rows = updates.map(({ current }) => pick(current, ['id', ...changedColumns]));
+  write.buffer.updateRows('tasks', write.orgId, rows);
+  insertNewEvents(write, updates);
   for (const update of updates) {
     const { previous, current } = update;
     await saveLatestAttempt(write, update);

@@ -1,14 +1,30 @@
 import { hasPermission, type Actor } from '@trm/domain/members/permissions';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
-export function isOwnTask(actor: Actor): RawBuilder<SqlBool> {
-  return sql`(tasks.assignee_id = ${actor.id} or tasks.creator_id = ${actor.id})`;
+/** The columns that make a task a member's own. */
+export const OWNER_COLUMNS = ['tasks.assigneeId', 'tasks.creatorId'] as const;
+
+/** Access to the tasks whose `column` holds one of the ids in the SQL array `ids`. */
+export interface TaskGrant {
+  column: RawBuilder<string>;
+  ids: RawBuilder<string[]>;
 }
 
-/** A task is visible to its assignee, its creator, its site's lead and admins. Every read of `tasks` applies this. */
+/** A task is visible to its assignee, its creator, its site's lead and admins. Returns null for an admin. */
+export function listTaskGrants(actor: Actor): TaskGrant[] | null {
+  if (hasPermission(actor, 'administer')) return null;
+  return [
+    ...OWNER_COLUMNS.map((column): TaskGrant => ({ column: sql.ref(column), ids: sql`array[${actor.id}::uuid]` })),
+    {
+      column: sql.ref('tasks.siteId'),
+      ids: sql`array(select sites.id from sites where sites.org_id = ${actor.orgId} and sites.lead_id = ${actor.id})`,
+    },
+  ];
+}
+
+/** Every read of `tasks` applies this. */
 export function isVisibleTask(actor: Actor): RawBuilder<SqlBool> {
   const isInOrganisation = sql<SqlBool>`tasks.org_id = ${actor.orgId}`;
-  if (hasPermission(actor, 'administer')) return isInOrganisation;
-  const ledSiteIds = sql`array(select sites.id from sites where sites.org_id = ${actor.orgId} and sites.lead_id = ${actor.id})`;
-  return sql`(${isInOrganisation} and (${isOwnTask(actor)} or tasks.site_id = any(${ledSiteIds})))`;
+  const conditions = listTaskGrants(actor)?.map(({ column, ids }) => sql`${column} = any(${ids})`);
+  return conditions ? sql`(${isInOrganisation} and (${sql.join(conditions, sql` or `)}))` : isInOrganisation;
 }

@@ -55,6 +55,19 @@ export default `
   create index on tasks (org_id, batch_id) where batch_id is not null;
   create index on tasks (org_id, group_id) where group_id is not null;
 
+  -- Nearly all of an old organisation's tasks are accepted. These find the others without reading those.
+  create index on tasks (org_id, due_at, id) where status not in ('accepted', 'cancelled');
+  create index on tasks (org_id, assignee_id, due_at, id) where status not in ('accepted', 'cancelled');
+  create index on tasks (org_id, creator_id, due_at, id) where status not in ('accepted', 'cancelled');
+  create index on tasks (org_id, due_at, id) where status = 'cancelled';
+  create index on tasks (org_id, due_at, id) where flagged;
+  create index on tasks (org_id, assignee_id, updated_at) where status in ('accepted', 'cancelled');
+  create index on tasks (org_id, creator_id, updated_at) where status in ('accepted', 'cancelled');
+
+  create extension if not exists pg_trgm;
+  -- Every search reads the whole pending list, so it is kept short. The unit is kB.
+  create index on tasks using gin (title gin_trgm_ops, description gin_trgm_ops) with (gin_pending_list_limit = 1024);
+
   -- parent_id is the id of a task or a request, here and in the tables below.
   create table status_events (
     org_id uuid not null,
