@@ -1,4 +1,5 @@
 import { RECORD_KINDS, type RecordKind, type RecordTables, type SyncedRecord } from '@trm/domain/sync/records';
+import { groupBy } from 'es-toolkit';
 import { getStoragePriority, STORAGE_PRIORITIES } from './cache-policy';
 import { packJson, unpackJson } from './packed-json';
 import { createEvictingStore, listKeys, type KeyValueStore } from './storage';
@@ -13,24 +14,27 @@ export interface Shard {
   records: SyncedRecord[];
 }
 
-function formatShardKey(kind: RecordKind, recordId: string, priority: number): string {
+/** Numbers a record's shard within its kind. Grouping by a number avoids building a key for every record. */
+function getShardIndex(kind: RecordKind, record: SyncedRecord, memberId: string | undefined): number {
+  const priority = getStoragePriority(kind, record, memberId);
   // The last digits of a UUID are random.
-  const bucket = priority === STORAGE_PRIORITIES.reference ? 0 : parseInt(recordId.slice(-2), 16) % BUCKET_COUNT;
-  return `${KEY_PREFIX}${priority}/${kind}/${bucket}`;
+  const bucket = priority === STORAGE_PRIORITIES.reference ? 0 : parseInt(record.id.slice(-2), 16) % BUCKET_COUNT;
+  return priority * BUCKET_COUNT + bucket;
+}
+
+function formatShardKey(kind: RecordKind, shardIndex: number): string {
+  return `${KEY_PREFIX}${Math.floor(shardIndex / BUCKET_COUNT)}/${kind}/${shardIndex % BUCKET_COUNT}`;
 }
 
 /** Returns the shards of `tables` in key order. */
 export function splitIntoShards(tables: RecordTables, memberId: string | undefined): Map<string, Shard> {
-  const shards = new Map<string, Shard>();
-  for (const kind of RECORD_KINDS) {
-    for (const record of tables[kind].values()) {
-      const key = formatShardKey(kind, record.id, getStoragePriority(kind, record, memberId));
-      const shard = shards.get(key);
-      if (shard) shard.records.push(record);
-      else shards.set(key, { kind, records: [record] });
-    }
-  }
-  return new Map([...shards].sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1)));
+  const shards = RECORD_KINDS.flatMap((kind) => {
+    const recordsByIndex = groupBy([...tables[kind].values()], (record) => getShardIndex(kind, record, memberId));
+    return Object.entries(recordsByIndex).map(
+      ([shardIndex, records]) => [formatShardKey(kind, Number(shardIndex)), { kind, records }] as const,
+    );
+  });
+  return new Map(shards.sort(([leftKey], [rightKey]) => (leftKey < rightKey ? -1 : 1)));
 }
 
 /** Compares by identity, since a change replaces its record. */
