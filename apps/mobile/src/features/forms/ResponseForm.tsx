@@ -1,14 +1,15 @@
-import { revalidateLogic, useForm } from '@tanstack/react-form';
+import { revalidateLogic, useField, useForm } from '@tanstack/react-form';
 import { validateAnswer } from '@trm/domain/forms/answers';
 import type { FormField } from '@trm/domain/forms/schemas';
 import type { Draft } from '@trm/sync/drafts';
 import { useAtomValue } from 'jotai';
-import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
+import { memo, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useScrollToFirstError } from '../../ui/field-errors';
 import { Column } from '../../ui/layout';
 import { pendingCapturesAtom } from '../photos/pending-captures';
 import { AnswerInput } from './AnswerInput';
 import { createEntries, getAnswer, toDraft, toSubmission, type FormEntry, type Submission } from './form-entries';
+import { useRenderedFieldCount } from './use-rendered-field-count';
 
 export interface ResponseFormHandle {
   /** Returns the answers if all are valid. Otherwise marks each invalid field, scrolls to the first and returns null. */
@@ -24,9 +25,26 @@ export interface ResponseFormProps {
   onDraftChange?: (draft: Draft) => void;
 }
 
-const ENTRY_VALIDATORS = {
-  onDynamic: ({ value }: { value: FormEntry }) => validateAnswer(value.field, getAnswer(value)),
-};
+/** Returns the errors by field id, or undefined if there are none. */
+function validateEntries({ value: entries }: { value: FormEntry[] }): Map<string, string> | undefined {
+  const errors = entries.flatMap((entry) => {
+    const message = validateAnswer(entry.field, getAnswer(entry));
+    return message === undefined ? [] : [[entry.field.id, message] as const];
+  });
+  return errors.length > 0 ? new Map(errors) : undefined;
+}
+
+interface EntryInputProps {
+  entry: FormEntry;
+  error: string | undefined;
+  onEntriesChange: (update: (entries: FormEntry[]) => FormEntry[]) => void;
+}
+
+const EntryInput = memo(function EntryInput({ entry, error, onEntriesChange }: EntryInputProps): ReactNode {
+  const changeEntry = (update: (entry: FormEntry) => FormEntry): void =>
+    onEntriesChange((entries) => entries.map((other) => (other.field.id === entry.field.id ? update(other) : other)));
+  return <AnswerInput entry={entry} error={error} onChange={changeEntry} />;
+});
 
 /** The editable form of a task or a request, and the builder's preview. */
 export function ResponseForm({ ref, fields, initialDraft, onDraftChange }: ResponseFormProps): ReactNode {
@@ -43,6 +61,11 @@ export function ResponseForm({ ref, fields, initialDraft, onDraftChange }: Respo
     listeners: { onChange: ({ formApi }) => onDraftChange?.(toDraft(formApi.state.values.entries)) },
     onSubmitInvalid: () => setBlockedCount((count) => count + 1),
   });
+  // One form field for all entries: mounting or changing a field takes time in proportion to the number of fields.
+  const { state, handleChange } = useField({ form, name: 'entries', validators: { onDynamic: validateEntries } });
+  const errors = state.meta.errors[0];
+  const renderedCount = useRenderedFieldCount(state.value.length);
+  const renderedEntries = blockedCount > 0 ? state.value : state.value.slice(0, renderedCount);
 
   useImperativeHandle(ref, () => ({
     validateAnswers: async () => {
@@ -55,12 +78,13 @@ export function ResponseForm({ ref, fields, initialDraft, onDraftChange }: Respo
 
   return (
     <Column gap="xl">
-      {defaultValues.entries.map(({ field }, index) => (
-        <form.Field key={field.id} name={`entries[${index}]`} validators={ENTRY_VALIDATORS}>
-          {({ state, handleChange }) => (
-            <AnswerInput entry={state.value} error={state.meta.errors[0]} onChange={handleChange} />
-          )}
-        </form.Field>
+      {renderedEntries.map((entry) => (
+        <EntryInput
+          key={entry.field.id}
+          entry={entry}
+          error={errors?.get(entry.field.id)}
+          onEntriesChange={handleChange}
+        />
       ))}
     </Column>
   );

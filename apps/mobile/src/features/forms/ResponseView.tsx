@@ -6,6 +6,7 @@ import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { describeExpectation, formatAnswer } from './answer-text';
+import { useRenderedFieldCount } from './use-rendered-field-count';
 
 type ShownResponse = Pick<FormResponse, 'values' | 'notes' | 'flaggedFieldIds'>;
 
@@ -48,9 +49,10 @@ export function ResponseView({
   fields: readonly FormField[];
   response: ShownResponse;
 }): ReactNode {
+  const renderedCount = useRenderedFieldCount(fields.length);
   return (
     <Column>
-      {fields.map((field) => (
+      {fields.slice(0, renderedCount).map((field) => (
         <AnswerView key={field.id} field={field} response={response} />
       ))}
     </Column>
