@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakpoint } from './breakpoints';
 import { layoutStyles } from './layout';
@@ -28,6 +28,8 @@ export function ListDetail({ getDetailHref, renderList, renderDetail, placeholde
     (id: string) => (isSplit ? setOpenId(id) : router.push(getDetailHref(id))),
     [isSplit, getDetailHref],
   );
+  // Closes the detail when a hidden tab keeps this mounted, since a form there could hold an outdated draft.
+  useEffect(() => () => setOpenId(null), []);
 
   return (
     <View style={styles.container}>

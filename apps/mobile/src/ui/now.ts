@@ -5,9 +5,9 @@ const TICK_INTERVAL_MS = 30 * SECOND_MS;
 
 export const nowAtom = atom(new Date().toISOString());
 nowAtom.onMount = (setNow) => {
-  const updateNow = (): void => setNow(new Date().toISOString());
-  const timer = setInterval(updateNow, TICK_INTERVAL_MS);
-  updateNow();
+  const timer = setInterval(() => setNow(new Date().toISOString()), TICK_INTERVAL_MS);
+  // A new value renders every list again, so a recent one is kept.
+  setNow((now) => (Math.abs(Date.now() - Date.parse(now)) < TICK_INTERVAL_MS ? now : new Date().toISOString()));
   return () => clearInterval(timer);
 };
 

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { Activity, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
@@ -38,9 +38,13 @@ export function HomeScreen(): ReactNode {
           <CountedTab key={tab.id} tab={tab} isSelected={tab === selectedTab} />
         ))}
       </TabBar>
-      <View key={selectedTab?.id} role="tabpanel" aria-label={selectedTab?.label} style={layoutStyles.fill}>
-        {selectedTab?.content}
-      </View>
+      {tabs.map((tab) => (
+        <Activity key={tab.id} mode={tab === selectedTab ? 'visible' : 'hidden'}>
+          <View role="tabpanel" aria-label={tab.label} style={layoutStyles.fill}>
+            {tab.content}
+          </View>
+        </Activity>
+      ))}
     </Screen>
   );
 }

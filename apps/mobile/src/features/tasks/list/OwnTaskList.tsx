@@ -4,9 +4,8 @@ import { useAtomValue } from 'jotai';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { FloatingButton } from '../../../ui/Button';
-import type { ListSelection } from '../../../ui/ListDetail';
 import { useNow } from '../../../ui/now';
 import { EmptyState } from '../../../ui/states';
 import { toCollapsedRow } from '../../groups/collapsing';
@@ -42,8 +41,13 @@ function selectsCopies({ status, siteId }: FilterChoices): boolean {
   return siteId !== undefined || (status !== 'unfinished' && status !== 'all');
 }
 
+interface OwnTaskListProps {
+  party: TaskParty;
+  onOpen: (taskId: string) => void;
+}
+
 /** The tasks that the member was given or handed out, from the cache. */
-export function OwnTaskList({ party, ...selection }: ListSelection & { party: TaskParty }): ReactNode {
+export const OwnTaskList = memo(function OwnTaskList({ party, onOpen }: OwnTaskListProps): ReactNode {
   const now = useNow();
   const members = useTable('member');
   const canCreate = usePermission('createTasks');
@@ -63,7 +67,7 @@ export function OwnTaskList({ party, ...selection }: ListSelection & { party: Ta
 
   return (
     <TaskList
-      {...selection}
+      onOpen={onOpen}
       tasks={tasks}
       buildItems={buildItems}
       serverList={olderTasks}
@@ -80,4 +84,4 @@ export function OwnTaskList({ party, ...selection }: ListSelection & { party: Ta
       floatingButton={canCreate && <FloatingButton {...NEW_TASK_ACTION} />}
     />
   );
-}
+});

@@ -2,7 +2,6 @@ import type { TaskFilter } from '@trm/domain/tasks/schemas';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
-import type { ListSelection } from '../../../ui/ListDetail';
 import { formatCount } from '../../../ui/locale';
 import { useNow } from '../../../ui/now';
 import { EmptyState } from '../../../ui/states';
@@ -25,8 +24,13 @@ function NoTasks(): ReactNode {
   );
 }
 
+interface ServerTaskListProps {
+  fixedFilter: TaskFilter;
+  onOpen: (taskId: string) => void;
+}
+
 /** Anybody's tasks that match `fixedFilter`. The filter bar narrows them further. */
-export function ServerTaskList({ fixedFilter, ...selection }: ListSelection & { fixedFilter: TaskFilter }): ReactNode {
+export function ServerTaskList({ fixedFilter, onOpen }: ServerTaskListProps): ReactNode {
   const now = useNow();
   const canReview = usePermission('reviewTasks');
   const [choices, setChoices] = useState(
@@ -46,7 +50,7 @@ export function ServerTaskList({ fixedFilter, ...selection }: ListSelection & { 
 
   return (
     <TaskList
-      {...selection}
+      onOpen={onOpen}
       tasks={tasks}
       buildItems={buildItems}
       serverList={serverList}

@@ -1,20 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
 import type { TaskSummary } from '@trm/domain/tasks/schemas';
 import { xor } from 'es-toolkit';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Button, FLOATING_BUTTON_CLEARANCE } from '../../../ui/Button';
 import { ListHeading } from '../../../ui/list';
-import type { ListSelection } from '../../../ui/ListDetail';
 import { Text } from '../../../ui/Text';
 import { GroupRow } from '../../groups/GroupRow';
 import type { ServerList } from '../../sync/server-data';
 import { ServerListFooter } from '../../sync/ServerListFooter';
 import { BulkActionBar } from './BulkActionBar';
+import { OpenTaskIdContext } from './open-task';
 import type { TaskListItem } from './sections';
 import { TaskFilterBar, type FilterControls } from './TaskFilterBar';
-import { TaskRow, type TaskRowVariant } from './TaskRow';
+import { TaskRow, type TaskRowProps, type TaskRowVariant } from './TaskRow';
 
-interface TaskListProps extends ListSelection {
+interface TaskListProps {
   tasks: readonly TaskSummary[];
   /** Lays out `tasks`. Must be memoised, and must give each task its own row if `isSelecting`. */
   buildItems: (isSelecting: boolean) => TaskListItem[];
@@ -26,11 +26,16 @@ interface TaskListProps extends ListSelection {
   emptyState: ReactNode;
   countText?: string;
   floatingButton?: ReactNode;
+  onOpen: (taskId: string) => void;
+}
+
+function ListedTaskRow(props: Omit<TaskRowProps, 'isOpen'>): ReactNode {
+  return <TaskRow {...props} isOpen={use(OpenTaskIdContext) === props.task.id} />;
 }
 
 /** The filter bar, rows and bulk actions of every list of tasks. */
 export function TaskList(props: TaskListProps): ReactNode {
-  const { tasks, buildItems, serverList, countText } = props;
+  const { tasks, buildItems, serverList, countText, rowVariant, onOpen } = props;
   // Null unless several tasks are being selected.
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string> | null>(null);
   const toggleChecked = useCallback(
@@ -41,21 +46,23 @@ export function TaskList(props: TaskListProps): ReactNode {
   const items = useMemo(() => buildItems(isSelecting), [buildItems, isSelecting]);
   const isEmpty = items.length === 0 && !serverList.isLoading && !serverList.error;
 
-  const renderItem = ({ item }: { item: TaskListItem }): ReactElement => {
-    if (item.type === 'heading') {
-      return <ListHeading title={item.id} count={item.count} isUrgent={item.id === 'Overdue'} />;
-    }
-    if (item.type === 'group') return <GroupRow groupId={item.id} copy={item.copy} />;
-    return (
-      <TaskRow
-        task={item.task}
-        variant={props.rowVariant}
-        isOpen={item.id === props.openId}
-        isChecked={checkedIds?.has(item.id)}
-        onPress={isSelecting ? toggleChecked : props.onOpen}
-      />
-    );
-  };
+  const renderItem = useCallback(
+    ({ item }: { item: TaskListItem }): ReactElement => {
+      if (item.type === 'heading') {
+        return <ListHeading title={item.id} count={item.count} isUrgent={item.id === 'Overdue'} />;
+      }
+      if (item.type === 'group') return <GroupRow groupId={item.id} copy={item.copy} />;
+      return (
+        <ListedTaskRow
+          task={item.task}
+          variant={rowVariant}
+          isChecked={checkedIds?.has(item.id)}
+          onPress={isSelecting ? toggleChecked : onOpen}
+        />
+      );
+    },
+    [rowVariant, checkedIds, isSelecting, toggleChecked, onOpen],
+  );
 
   const selectButton = (
     <Button

@@ -4,15 +4,16 @@ import type { ReactNode } from 'react';
 import { ListDetail, type ListSelection } from '../../../ui/ListDetail';
 import { EmptyState } from '../../../ui/states';
 import { getTaskHref, TaskDetail } from '../TaskScreen';
+import { OpenTaskIdContext } from './open-task';
 import type { TaskParty } from './own-tasks';
 import { OwnTaskList } from './OwnTaskList';
 import { ServerTaskList } from './ServerTaskList';
 
-function TaskListDetail({ renderList }: { renderList: (selection: ListSelection) => ReactNode }): ReactNode {
+function TaskListDetail({ renderList }: { renderList: (onOpen: ListSelection['onOpen']) => ReactNode }): ReactNode {
   return (
     <ListDetail
       getDetailHref={getTaskHref}
-      renderList={renderList}
+      renderList={({ openId, onOpen }) => <OpenTaskIdContext value={openId}>{renderList(onOpen)}</OpenTaskIdContext>}
       renderDetail={(taskId) => <TaskDetail taskId={taskId} onBack={null} />}
       placeholder={
         <EmptyState icon={ClipboardPen} title="No task open" message="Choose a task from the list to see it here." />
@@ -22,9 +23,9 @@ function TaskListDetail({ renderList }: { renderList: (selection: ListSelection)
 }
 
 export function TaskPane({ party }: { party: TaskParty }): ReactNode {
-  return <TaskListDetail renderList={(selection) => <OwnTaskList party={party} {...selection} />} />;
+  return <TaskListDetail renderList={(onOpen) => <OwnTaskList party={party} onOpen={onOpen} />} />;
 }
 
 export function ServerTaskPane({ filter }: { filter: TaskFilter }): ReactNode {
-  return <TaskListDetail renderList={(selection) => <ServerTaskList fixedFilter={filter} {...selection} />} />;
+  return <TaskListDetail renderList={(onOpen) => <ServerTaskList fixedFilter={filter} onOpen={onOpen} />} />;
 }

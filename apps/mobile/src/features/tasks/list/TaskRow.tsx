@@ -11,7 +11,7 @@ import { TaskTags } from '../TaskTags';
 /** Each variant omits what all rows of its list share: the assignee for `own`, the title for `copy`. */
 export type TaskRowVariant = 'full' | 'own' | 'copy';
 
-interface TaskRowProps {
+export interface TaskRowProps {
   task: TaskSummary;
   variant: TaskRowVariant;
   isOpen: boolean;

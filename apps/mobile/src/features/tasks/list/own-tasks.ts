@@ -6,7 +6,7 @@ import { FINISHED_STATUSES } from '@trm/domain/tasks/status';
 import { startOfDay } from 'date-fns/startOfDay';
 import { intersection, uniqBy } from 'es-toolkit';
 import { atom, useAtomValue, type Atom } from 'jotai';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useNow } from '../../../ui/now';
 import { useIsOffline } from '../../sync/client';
 import { actorAtom, tableAtoms, useActor } from '../../sync/records';
@@ -37,7 +37,8 @@ export function useFilteredTasks(party: TaskParty, filter: TaskFilter): Filtered
   const now = useNow();
   const actor = useActor();
   const isOffline = useIsOffline();
-  const cachedTasks = useAtomValue(ownTasksAtoms[party]);
+  // Deferred, so that the open task shows a change before thousands of rows are sorted again.
+  const cachedTasks = useDeferredValue(useAtomValue(ownTasksAtoms[party]));
 
   const finishedStatuses = intersection(FINISHED_STATUSES, filter.status ?? FINISHED_STATUSES);
   // Rounded up to a day, so that the query stays the same and overlaps the cache rather than leaving a gap.
@@ -49,13 +50,9 @@ export function useFilteredTasks(party: TaskParty, filter: TaskFilter): Filtered
     enabled: finishedStatuses.length > 0 && !isOffline,
   });
 
-  const tasks = useMemo(
-    () =>
-      uniqBy<TaskSummary, string>(
-        [...cachedTasks.filter(createTaskMatcher(filter, now)), ...olderTasks.items],
-        ({ id }) => id,
-      ),
-    [cachedTasks, olderTasks.items, filter, now],
-  );
+  const tasks = useMemo(() => {
+    const matches: TaskSummary[] = cachedTasks.filter(createTaskMatcher(filter, now));
+    return olderTasks.items.length === 0 ? matches : uniqBy([...matches, ...olderTasks.items], ({ id }) => id);
+  }, [cachedTasks, olderTasks.items, filter, now]);
   return { tasks, olderTasks };
 }
