@@ -1,9 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { FAB } from 'react-native-paper';
 import { Text } from './Text';
-import { CORNER_RADIUS, SPACE, TOUCH_TARGET, useAppTheme } from './theme';
+import { CORNER_RADIUS, createThemedStyles, FLOATING_SHADOW, SPACE, TOUCH_TARGET, useAppTheme } from './theme';
 import { Touchable } from './Touchable';
 
 export interface Action {
@@ -30,17 +29,14 @@ export function Button({
   onPress,
 }: ButtonProps): ReactNode {
   const { colors } = useAppTheme();
-  const { color, ...surface } = {
-    primary: { color: colors.onPrimary, backgroundColor: colors.primary, borderColor: colors.primary, minWidth: 104 },
-    secondary: { color: colors.onSurface, backgroundColor: colors.surface, borderColor: colors.outline },
-    text: { color: colors.primary, borderColor: 'transparent', paddingHorizontal: SPACE.sm },
-  }[variant];
+  const styles = useStyles();
+  const color = { primary: colors.onPrimary, secondary: colors.onSurface, text: colors.primary }[variant];
   return (
     <Touchable
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      style={[styles.button, surface]}
+      style={[styles.button, styles[variant]]}
     >
       {loading ? <ActivityIndicator aria-hidden color={color} /> : Icon && <Icon color={color} size={20} />}
       <Text variant="labelLarge" style={{ color }}>
@@ -52,6 +48,7 @@ export function Button({
 
 export function IconButton({ label, icon: Icon, disabled, onPress }: IconAction): ReactNode {
   const { colors } = useAppTheme();
+  const styles = useStyles();
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.iconButton}>
       <Icon color={colors.onSurfaceVariant} size={22} />
@@ -65,30 +62,41 @@ export const FLOATING_BUTTON_CLEARANCE = 88;
 /** The primary action of a list. */
 export function FloatingButton({ label, icon: Icon, onPress }: Omit<IconAction, 'disabled'>): ReactNode {
   const { colors } = useAppTheme();
+  const styles = useStyles();
   return (
-    <FAB
-      label={label}
-      icon={({ color, size }) => <Icon color={color} size={size} />}
-      color={colors.onPrimary}
-      onPress={() => onPress()}
-      style={[styles.floatingButton, { backgroundColor: colors.primary }]}
-    />
+    <Touchable onPress={() => onPress()} style={[styles.button, styles.primary, styles.floatingButton]}>
+      <Icon color={colors.onPrimary} size={24} />
+      <Text variant="labelLarge" style={{ color: colors.onPrimary }}>
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    minHeight: TOUCH_TARGET,
-    minWidth: TOUCH_TARGET,
-    maxWidth: '100%',
-    paddingHorizontal: SPACE.lg,
-    borderWidth: 1,
-    borderRadius: CORNER_RADIUS,
-  },
-  iconButton: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  floatingButton: { position: 'absolute', right: SPACE.lg, bottom: SPACE.lg },
-});
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    button: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: SPACE.sm,
+      minHeight: TOUCH_TARGET,
+      minWidth: TOUCH_TARGET,
+      maxWidth: '100%',
+      paddingHorizontal: SPACE.lg,
+      borderWidth: 1,
+      borderRadius: CORNER_RADIUS,
+    },
+    primary: { backgroundColor: colors.primary, borderColor: colors.primary, minWidth: 104 },
+    secondary: { backgroundColor: colors.surface, borderColor: colors.outline },
+    text: { borderColor: 'transparent', paddingHorizontal: SPACE.sm },
+    iconButton: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+    floatingButton: {
+      position: 'absolute',
+      right: SPACE.lg,
+      bottom: SPACE.lg,
+      minHeight: 56,
+      boxShadow: FLOATING_SHADOW,
+    },
+  }),
+);

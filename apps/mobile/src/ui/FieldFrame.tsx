@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import { useInvalidFieldRef } from './field-errors';
 import { layoutStyles, Row } from './layout';
 import { Text } from './Text';
-import { CORNER_RADIUS, SPACE, TOUCH_TARGET, useAppTheme } from './theme';
+import { CORNER_RADIUS, createThemedStyles, SPACE, TOUCH_TARGET, useAppTheme } from './theme';
 import { Touchable } from './Touchable';
 
 export interface FieldFrameProps {
@@ -58,12 +58,26 @@ export function FieldFrame({
   );
 }
 
+const useBoxStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    box: {
+      minHeight: TOUCH_TARGET,
+      paddingLeft: SPACE.md,
+      paddingRight: SPACE.md,
+      paddingVertical: 10,
+      borderWidth: 1,
+      borderRadius: CORNER_RADIUS,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+    },
+    invalidBox: { borderColor: colors.error },
+  }),
+);
+
 /** The box that text inputs and picker buttons share. */
-export function useInputBoxStyle(
-  isInvalid = false,
-): Pick<ViewStyle, 'backgroundColor' | 'borderColor'> & typeof styles.box {
-  const { colors } = useAppTheme();
-  return { ...styles.box, backgroundColor: colors.surface, borderColor: isInvalid ? colors.error : colors.outline };
+export function useInputBoxStyle(isInvalid = false): StyleProp<ViewStyle & TextStyle> {
+  const { box, invalidBox } = useBoxStyles();
+  return [box, isInvalid && invalidBox];
 }
 
 interface PickerFieldProps extends FieldFrameProps {
@@ -102,13 +116,5 @@ export function PickerField({
 const styles = StyleSheet.create({
   frame: { gap: 6 },
   marker: { flexShrink: 0 },
-  box: {
-    minHeight: TOUCH_TARGET,
-    paddingLeft: SPACE.md,
-    paddingRight: SPACE.md,
-    paddingVertical: 10,
-    borderWidth: 1,
-    borderRadius: CORNER_RADIUS,
-  },
   picker: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

@@ -1,8 +1,9 @@
+import { mapValues } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { SPACE, useAppTheme, type Tone } from './theme';
+import { createThemedStyles, SPACE, useAppTheme, type Tone } from './theme';
 
 export interface TagProps {
   label: string;
@@ -10,18 +11,22 @@ export interface TagProps {
   tone: Tone;
 }
 
+export const useToneBackgrounds = createThemedStyles(({ tones }) =>
+  StyleSheet.create(mapValues(tones, ({ background }) => ({ backgroundColor: background }))),
+);
+
 /** A status as a word, an icon and a colour. */
-export function Tag({ label, icon: Icon, tone }: TagProps): ReactNode {
-  const { foreground, background } = useAppTheme().tones[tone];
+export const Tag = memo(function Tag({ label, icon: Icon, tone }: TagProps): ReactNode {
+  const { foreground } = useAppTheme().tones[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: background }]}>
+    <View style={[styles.tag, useToneBackgrounds()[tone]]}>
       <Icon color={foreground} size={14} />
       <Text variant="labelMedium" tone={tone}>
         {label}
       </Text>
     </View>
   );
-}
+});
 
 export function CountBadge({ count }: { count: number }): ReactNode {
   const { colors } = useAppTheme();

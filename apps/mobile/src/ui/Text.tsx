@@ -1,20 +1,24 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useAppTheme, type AppTheme, type Tone } from './theme';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { createThemedStyles, TYPE_STYLES, type Tone } from './theme';
 
 interface TextProps extends NativeTextProps {
-  variant?: `${Exclude<keyof AppTheme['fonts'], 'default'>}`;
+  variant?: keyof typeof TYPE_STYLES;
   tone?: Tone | 'faint';
 }
 
-function getTextColor({ colors, tones }: AppTheme, tone: TextProps['tone']): string {
-  if (tone === undefined) return colors.onSurface;
-  return tone === 'faint' ? colors.onSurfaceVariant : tones[tone].foreground;
+export function Text({ variant = 'bodyLarge', tone, style, ...props }: TextProps): ReactNode {
+  const toneStyles = useToneStyles();
+  return <NativeText {...props} style={[variantStyles[variant], toneStyles[tone ?? 'default'], style]} />;
 }
 
-export function Text({ variant = 'bodyLarge', tone, style, ...props }: TextProps): ReactNode {
-  const theme = useAppTheme();
-  return (
-    <NativeText {...props} style={[theme.fonts[variant], { color: getTextColor(theme, tone), flexShrink: 1 }, style]} />
-  );
-}
+const variantStyles = StyleSheet.create(mapValues(TYPE_STYLES, (typeStyle) => ({ ...typeStyle, flexShrink: 1 })));
+
+const useToneStyles = createThemedStyles(({ colors, tones }) =>
+  StyleSheet.create({
+    ...mapValues(tones, ({ foreground }) => ({ color: foreground })),
+    default: { color: colors.onSurface },
+    faint: { color: colors.onSurfaceVariant },
+  }),
+);

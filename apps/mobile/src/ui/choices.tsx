@@ -3,7 +3,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldFrame, useInputBoxStyle, type FieldFrameProps } from './FieldFrame';
 import type { FieldBinding } from './input-form';
@@ -25,7 +25,7 @@ interface CheckState {
 
 const CHECK_ICONS = { checkbox: { on: SquareCheck, off: Square }, radio: { on: CircleCheck, off: Circle } };
 
-export function CheckMark({ role, isChecked }: CheckState): ReactNode {
+export const CheckMark = memo(function CheckMark({ role, isChecked }: CheckState): ReactNode {
   const { colors } = useAppTheme();
   const Icon = CHECK_ICONS[role][isChecked ? 'on' : 'off'];
   return (
@@ -33,7 +33,7 @@ export function CheckMark({ role, isChecked }: CheckState): ReactNode {
       <Icon color={isChecked ? colors.primary : colors.outline} size={22} />
     </View>
   );
-}
+});
 
 function ChoiceButton({ label, onPress, ...check }: CheckState & { label: string; onPress: () => void }): ReactNode {
   const { colors } = useAppTheme();

@@ -4,11 +4,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DatePicker, TimePicker } from './date-pickers';
 import { PickerField, type FieldFrameProps } from './FieldFrame';
 import type { FieldBinding } from './input-form';
 import { layoutStyles, Row } from './layout';
 import { formatCalendarDate, formatTime, toCalendarDate } from './locale';
+import { PickerDialog } from './PickerDialog';
 
 /** Holds a `YYYY-MM-DD` date. */
 export function DateField({
@@ -28,7 +28,13 @@ export function DateField({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DatePicker label={frameProps.label} value={value} onPick={onChange} onClose={() => setIsOpen(false)} />
+        <PickerDialog
+          picker="DatePicker"
+          label={frameProps.label}
+          value={value}
+          onPick={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );
@@ -49,7 +55,13 @@ export function TimeField({ value, onChange, ...frameProps }: FieldFrameProps & 
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <TimePicker label={frameProps.label} value={value} onPick={onChange} onClose={() => setIsOpen(false)} />
+        <PickerDialog
+          picker="TimePicker"
+          label={frameProps.label}
+          value={value}
+          onPick={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

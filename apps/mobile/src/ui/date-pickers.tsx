@@ -1,15 +1,16 @@
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Calendar, en, registerTranslation, TimePicker as ClockPicker } from 'react-native-paper-dates';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { LOCALE, toCalendarDate, USES_24_HOUR_CLOCK } from './locale';
+import { PickerThemeProvider } from './PickerThemeProvider';
 
 // Month names and formats follow the device's locale; the pickers' buttons stay in the app's language.
 registerTranslation(LOCALE, en);
 
-interface PickerProps {
+export interface PickerProps {
   label: string;
   value: string | null;
   onPick: (value: string) => void;
@@ -24,13 +25,15 @@ export function DatePicker({ label, value, onPick, onClose }: PickerProps): Reac
   };
   return (
     <Dialog title={label} layout="fill" onClose={onClose}>
-      <Calendar
-        mode="single"
-        locale={LOCALE}
-        startWeekOnMonday
-        date={value ? parseISO(value) : undefined}
-        onChange={pickDate}
-      />
+      <PickerThemeProvider>
+        <Calendar
+          mode="single"
+          locale={LOCALE}
+          startWeekOnMonday
+          date={value ? parseISO(value) : undefined}
+          onChange={pickDate}
+        />
+      </PickerThemeProvider>
     </Dialog>
   );
 }
@@ -46,23 +49,30 @@ export function TimePicker({ label, value, onPick, onClose }: PickerProps): Reac
     onClose();
   };
   return (
-    <Dialog title={label} onClose={onClose} actions={<Button variant="primary" label="Done" onPress={confirmTime} />}>
-      <View style={styles.clock}>
-        <ClockPicker
-          {...time}
-          inputType="picker"
-          locale={LOCALE}
-          use24HourClock={USES_24_HOUR_CLOCK}
-          focused={focusedUnit}
-          onFocusInput={setFocusedUnit}
-          onChange={({ focused, ...newTime }) => {
-            setTime(newTime);
-            if (focused) setFocusedUnit(focused);
-          }}
-        />
-      </View>
+    <Dialog
+      title={label}
+      layout="fill"
+      onClose={onClose}
+      actions={<Button variant="primary" label="Done" onPress={confirmTime} />}
+    >
+      <PickerThemeProvider>
+        <ScrollView contentContainerStyle={styles.clock}>
+          <ClockPicker
+            {...time}
+            inputType="picker"
+            locale={LOCALE}
+            use24HourClock={USES_24_HOUR_CLOCK}
+            focused={focusedUnit}
+            onFocusInput={setFocusedUnit}
+            onChange={({ focused, ...newTime }) => {
+              setTime(newTime);
+              if (focused) setFocusedUnit(focused);
+            }}
+          />
+        </ScrollView>
+      </PickerThemeProvider>
     </Dialog>
   );
 }
 
-const styles = StyleSheet.create({ clock: { alignItems: 'center' } });
+const styles = StyleSheet.create({ clock: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' } });

@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from './theme';
@@ -9,17 +10,19 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'lg', fill, style, ...props }: StackProps): ReactNode {
-  return <View {...props} style={[{ gap: SPACE[gap] }, fill && layoutStyles.fill, style]} />;
+  return <View {...props} style={[gapStyles[gap], fill && layoutStyles.fill, style]} />;
 }
 
 export function Row({ gap = 'sm', fill, wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
   return (
     <View
       {...props}
-      style={[layoutStyles.row, { gap: SPACE[gap] }, fill && layoutStyles.fill, wrap && layoutStyles.wrap, style]}
+      style={[layoutStyles.row, gapStyles[gap], fill && layoutStyles.fill, wrap && layoutStyles.wrap, style]}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },

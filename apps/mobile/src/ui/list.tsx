@@ -4,8 +4,9 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CheckMark } from './choices';
 import { Column } from './layout';
+import { useToneBackgrounds } from './Tag';
 import { Text } from './Text';
-import { SPACE, useAppTheme } from './theme';
+import { createThemedStyles, SPACE, useAppTheme } from './theme';
 import { Touchable } from './Touchable';
 
 interface ListRowProps extends PropsWithChildren {
@@ -35,11 +36,8 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const { colors } = useAppTheme();
-  const style = [
-    styles.row,
-    { borderBottomColor: colors.outlineVariant, backgroundColor: colors.surface },
-    isOpen && { backgroundColor: colors.primaryContainer, borderLeftColor: colors.primary },
-  ];
+  const styles = useStyles();
+  const style = [styles.row, isOpen && styles.openRow];
   const hasChevron = trailing === undefined && onPress && !check;
   const content = (
     <>
@@ -84,9 +82,10 @@ export function ListHeading({
   count?: number;
   isUrgent?: boolean;
 }): ReactNode {
+  const styles = useStyles();
   const tone = isUrgent ? 'danger' : 'neutral';
   return (
-    <View style={[styles.heading, { backgroundColor: useAppTheme().tones[tone].background }]}>
+    <View style={[styles.heading, useToneBackgrounds()[tone]]}>
       <Text variant="labelMedium" tone={tone} role="heading" style={styles.headingTitle}>
         {title}
       </Text>
@@ -97,19 +96,24 @@ export function ListHeading({
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    minHeight: 56,
-    paddingVertical: 10,
-    paddingLeft: SPACE.md,
-    paddingRight: SPACE.lg,
-    borderBottomWidth: 1,
-    borderLeftWidth: SPACE.xs,
-    borderLeftColor: 'transparent',
-  },
-  heading: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.lg, paddingVertical: 6 },
-  headingTitle: { textTransform: 'uppercase', letterSpacing: 0.6 },
-});
+const useStyles = createThemedStyles(({ colors }) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACE.md,
+      minHeight: 56,
+      paddingVertical: 10,
+      paddingLeft: SPACE.md,
+      paddingRight: SPACE.lg,
+      borderBottomWidth: 1,
+      borderLeftWidth: SPACE.xs,
+      borderLeftColor: 'transparent',
+      borderBottomColor: colors.outlineVariant,
+      backgroundColor: colors.surface,
+    },
+    openRow: { backgroundColor: colors.primaryContainer, borderLeftColor: colors.primary },
+    heading: { flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: SPACE.lg, paddingVertical: 6 },
+    headingTitle: { textTransform: 'uppercase', letterSpacing: 0.6 },
+  }),
+);

@@ -1,11 +1,14 @@
 import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
 import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { memoize } from 'es-toolkit';
+import { createContext, use } from 'react';
+import type { MD3Theme } from 'react-native-paper';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const CORNER_RADIUS = 6;
 export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 720;
+export const FLOATING_SHADOW = '0 2px 6px rgba(0, 0, 0, 0.3)';
 
 export const FONT_FILES = { IBMPlexSans_400Regular, IBMPlexSans_600SemiBold };
 export const FONT_FAMILY = { regular: 'IBMPlexSans_400Regular', bold: 'IBMPlexSans_600SemiBold' } as const;
@@ -55,7 +58,25 @@ const DARK_PALETTE: Palette = {
   },
 };
 
-export interface AppTheme extends MD3Theme {
+type ColorRole =
+  | 'primary'
+  | 'onPrimary'
+  | 'primaryContainer'
+  | 'background'
+  | 'surface'
+  | 'onSurface'
+  | 'surfaceVariant'
+  | 'onSurfaceVariant'
+  | 'outline'
+  | 'outlineVariant'
+  | 'error'
+  | 'inverseSurface'
+  | 'inverseOnSurface'
+  | 'backdrop';
+
+export interface AppTheme {
+  isDark: boolean;
+  colors: Pick<MD3Theme['colors'], ColorRole>;
   tones: Record<Tone, { foreground: string; background: string }>;
   board: { background: string; foreground: string };
 }
@@ -67,8 +88,7 @@ function createTypeStyle(weight: keyof typeof FONT_FAMILY, fontSize: number, lin
   return { fontFamily: FONT_FAMILY[weight], fontWeight: 'normal', fontSize, lineHeight, letterSpacing: 0 };
 }
 
-const FONTS: MD3Theme['fonts'] = {
-  ...configureFonts({ config: { fontFamily: FONT_FAMILY.regular, fontWeight: 'normal' } }),
+export const TYPE_STYLES = {
   headlineMedium: createTypeStyle('bold', 28, 34),
   headlineSmall: createTypeStyle('bold', 24, 30),
   titleLarge: createTypeStyle('bold', 20, 26),
@@ -82,51 +102,46 @@ const FONTS: MD3Theme['fonts'] = {
   bodySmall: createTypeStyle('regular', 13, 18),
 };
 
-function createTheme(baseTheme: MD3Theme, palette: Palette, inversePalette: Palette): AppTheme {
-  const { paper, sheet, kraft, ink, faintInk, primary, onPrimary, selection, tones } = palette;
+function createTheme(palette: Palette, inversePalette: Palette): AppTheme {
   return {
-    ...baseTheme,
-    // Paper multiplies this by 4 or 5, depending on the component.
-    roundness: CORNER_RADIUS / 4,
-    fonts: FONTS,
-    tones,
+    isDark: palette === DARK_PALETTE,
+    tones: palette.tones,
     board: { background: palette.board, foreground: '#EBD9BB' },
     colors: {
-      ...baseTheme.colors,
-      primary,
-      onPrimary,
-      primaryContainer: selection,
-      onPrimaryContainer: primary,
-      secondary: faintInk,
-      onSecondary: paper,
-      secondaryContainer: kraft,
-      onSecondaryContainer: ink,
-      tertiary: primary,
-      onTertiary: onPrimary,
-      tertiaryContainer: selection,
-      onTertiaryContainer: primary,
-      background: paper,
-      onBackground: ink,
-      surface: sheet,
-      onSurface: ink,
-      surfaceVariant: kraft,
-      onSurfaceVariant: faintInk,
+      primary: palette.primary,
+      onPrimary: palette.onPrimary,
+      primaryContainer: palette.selection,
+      background: palette.paper,
+      surface: palette.sheet,
+      onSurface: palette.ink,
+      surfaceVariant: palette.kraft,
+      onSurfaceVariant: palette.faintInk,
       outline: palette.outline,
       outlineVariant: palette.rule,
-      error: tones.danger.foreground,
-      errorContainer: tones.danger.background,
+      error: palette.tones.danger.foreground,
       inverseSurface: inversePalette.kraft,
       inverseOnSurface: inversePalette.ink,
-      inversePrimary: inversePalette.primary,
       backdrop: 'rgba(16, 12, 9, 0.6)',
-      elevation: { level0: 'transparent', level1: sheet, level2: sheet, level3: sheet, level4: sheet, level5: sheet },
     },
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_PALETTE, DARK_PALETTE);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_PALETTE, LIGHT_PALETTE);
+export const LIGHT_THEME = createTheme(LIGHT_PALETTE, DARK_PALETTE);
+export const DARK_THEME = createTheme(DARK_PALETTE, LIGHT_PALETTE);
+
+export const ThemeContext = createContext(LIGHT_THEME);
 
 export function useAppTheme(): AppTheme {
-  return useTheme<AppTheme>();
+  return use(ThemeContext);
+}
+
+/**
+ * Returns a hook for a style sheet that is created once per theme. Use it for parts that a screen repeats: an inline
+ * style is converted and applied again for every element.
+ */
+export function createThemedStyles<Styles>(createStyles: (theme: AppTheme) => Styles): () => Styles {
+  const getStyles = memoize(createStyles);
+  return function useThemedStyles() {
+    return getStyles(useAppTheme());
+  };
 }

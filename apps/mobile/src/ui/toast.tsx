@@ -1,7 +1,8 @@
 import { atom, useAtom, useSetAtom } from 'jotai';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { CORNER_RADIUS, FLOATING_SHADOW, SPACE, useAppTheme } from './theme';
 
 const TOAST_DURATION_MS = 3500;
 
@@ -14,20 +15,38 @@ export function useShowToast(): (message: string) => void {
 
 export function ToastHost(): ReactNode {
   const [message, setMessage] = useAtom(toastAtom);
-  if (message === null) return null;
+  const { colors } = useAppTheme();
+
+  useEffect(() => {
+    if (message === null) return;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    const timer = setTimeout(() => setMessage(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message, setMessage]);
+
   return (
-    <Snackbar
-      key={message}
-      visible
-      duration={TOAST_DURATION_MS}
-      onDismiss={() => setMessage(null)}
-      wrapperStyle={styles.wrapper}
-      pointerEvents="none"
-    >
-      {message}
-    </Snackbar>
+    <View aria-live="polite" style={styles.host}>
+      {message !== null && (
+        <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+          <Text variant="bodyMedium" style={{ color: colors.inverseOnSurface }}>
+            {message}
+          </Text>
+        </View>
+      )}
+    </View>
   );
 }
 
-// Above the bottom bar and a screen's footer, so that it never covers the next action.
-const styles = StyleSheet.create({ wrapper: { bottom: 140, maxWidth: 420, alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  // Above the bottom bar and a screen's footer, so that it never covers the next action.
+  host: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    bottom: 140,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: { maxWidth: 420, padding: SPACE.lg, borderRadius: CORNER_RADIUS, boxShadow: FLOATING_SHADOW },
+});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useBreakpoint } from '../../ui/breakpoints';
 import { layoutStyles } from '../../ui/layout';
+import { usePrefetchPickers } from '../../ui/PickerDialog';
 import { useAppTheme } from '../../ui/theme';
 import { QueueBreadcrumbs } from '../monitoring/QueueBreadcrumbs';
 import { NotificationEffects } from '../notifications/NotificationEffects';
@@ -14,6 +15,7 @@ import { NavigationBar } from './NavigationBar';
 export function Shell(): ReactNode {
   const { colors } = useAppTheme();
   const hasRail = useBreakpoint('rail');
+  usePrefetchPickers();
   return (
     <View style={hasRail ? styles.withRail : styles.withBottomBar}>
       <NavigationBar isRail={hasRail} />
