@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { expect } from 'vitest';
 import { openFeed } from '../../test/feed';
 import { test } from '../../test/fixtures';
 import { requireSuccess } from '../../test/http';
+import { createAccount } from '../../test/shop';
+import { deleteSession } from '../sign-in/sessions';
 
 const pullPage = (member, cursor = '') => requireSuccess(member.get(`/changes?cursor=${cursor}`));
 const listTaskChanges = (page) => page.items.filter(({ kind }) => kind === 'task');
@@ -77,4 +80,51 @@ test('deactivation closes an open feed', async ({ server, shop, ana }) => {
   const feed = await openFeed(server.url, ana);
   await shop.manager.patch(`/members/${ana.id}`, { active: false });
   expect(await feed.closeCode).toBe(4403);
+});
+
+test('each of a member’s sockets receives every change', async ({ server, shop, ana }) => {
+  const feeds = await Promise.all([1, 2, 3].map(() => openFeed(server.url, ana)));
+  const tasks = await Promise.all(Array.from({ length: 10 }, () => shop.createTask(ana)));
+  for (const feed of feeds) {
+    for (const task of tasks) expect((await feed.waitForChange(task.id)).record).toEqual(task);
+  }
+});
+
+test('a signed-out socket does not receive the page that it shares with another', async ({ server, shop, ana }) => {
+  const otherDevice = await createAccount(server, ana.email);
+  const feed = await openFeed(server.url, ana);
+  const signedOutFeed = await openFeed(server.url, { orgId: shop.id, token: otherDevice.token });
+  await deleteSession(server.services, otherDevice.token);
+
+  const task = await shop.createTask(ana);
+  await feed.waitForChange(task.id);
+  expect(await signedOutFeed.closeCode).toBe(4401);
+  expect(JSON.stringify(signedOutFeed.frames)).not.toContain(task.id);
+});
+
+test('after a role change the feed asks for a pull and pushes no page', async ({ server, shop, ana }) => {
+  const feed = await openFeed(server.url, ana);
+  const nextFrame = once(feed.socket, 'message');
+  await shop.manager.patch(`/members/${ana.id}`, { roles: ['creator'] });
+  await nextFrame;
+  expect(feed.frames[1]).toEqual({ type: 'pull' });
+});
+
+test('a backlog of several pages is delivered in full', async ({ shop, ana }) => {
+  let page = await pullPage(ana);
+  const rows = Array.from({ length: 650 }, (_, index) => ({
+    row: index + 2,
+    cells: [`Task ${index}`, ana.email, '2999-01-01'],
+  }));
+  const mapping = { columns: { title: 'Task', assignee: 'Staff', dueDate: 'Due' } };
+  await requireSuccess(
+    shop.manager.post('/imports', { fileName: 'tasks.csv', headers: ['Task', 'Staff', 'Due'], rows, mapping }),
+  );
+
+  const taskCounts = [];
+  do {
+    page = await pullPage(ana, page.nextCursor);
+    taskCounts.push(listTaskChanges(page).length);
+  } while (page.hasMore);
+  expect(taskCounts).toEqual([500, 150]);
 });

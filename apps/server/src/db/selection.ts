@@ -4,7 +4,7 @@ import type { Page, PageQuery } from '@trm/domain/pagination';
 import { idSchema } from '@trm/domain/primitives';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database } from './database';
-import { isAnyOf } from './expressions';
+import { isAnyOf, withCustomPlan } from './expressions';
 import { buildPage, decodeCursor } from './pagination';
 
 /** Who reads, through which connection, and when. A `MemberWrite` is one too. */
@@ -26,8 +26,9 @@ export function applySelection<Schema, Table extends keyof Schema, Item>(
   idColumn = 'id',
 ): SelectQueryBuilder<Schema, Table, Item> {
   if ('ids' in selection) return query.where(isAnyOf(idColumn, selection.ids));
-  const page = query.orderBy(sql.ref(idColumn)).limit(selection.limit);
-  return selection.afterId === null ? page : page.where(sql<SqlBool>`${sql.ref(idColumn)} > ${selection.afterId}`);
+  const { afterId, limit } = selection;
+  const isOnPage = afterId === null ? sql<SqlBool>`true` : sql<SqlBool>`${sql.ref(idColumn)} > ${afterId}`;
+  return query.where(withCustomPlan(isOnPage)).orderBy(sql.ref(idColumn)).limit(limit);
 }
 
 export async function loadPage<Item extends { id: string }>(

@@ -90,7 +90,7 @@ async function attemptWrite<Outcome>(
       },
       queueNotification: (memberId, message) => {
         const id = createTimeOrderedId();
-        notifications.push({ ...message, id, orgId, memberId, createdAt: now, readAt: null });
+        notifications.push({ id, orgId, memberId, createdAt: now, readAt: null, ...message });
         changes.push({ scope: memberId, kind: 'notification', recordId: id });
       },
     };

@@ -65,9 +65,10 @@ async function insertPlannedRows(
   const importRows = rows
     .filter(({ row }) => tasksByRow.has(row) || errorsByRow.has(row))
     .map((sourceRow) => ({
-      ...sourceRow,
       orgId,
       batchId,
+      row: sourceRow.row,
+      cells: sourceRow.cells,
       fingerprint: tasksByRow.has(sourceRow.row) ? computeRowFingerprint(sourceRow) : null,
       plannedTask: tasksByRow.get(sourceRow.row) ?? null,
       errorCode: errorsByRow.get(sourceRow.row)?.code ?? null,

@@ -53,21 +53,26 @@ async function saveOutcomes({ db, orgId }: Write, batchId: string, outcomes: rea
 /** Generates the next `IMPORT_CHUNK_SIZE` pending rows, and returns whether more remain. */
 async function generateChunk(write: MemberWrite, batchId: string): Promise<boolean> {
   assertPermission(write.actor, 'reviewTasks');
-  const { creatorId } = await getStoredBatch(write, batchId);
-  const pendingTasks = await loadPendingTasks(write, batchId, IMPORT_CHUNK_SIZE + 1);
+  const [{ creatorId }, pendingTasks] = await Promise.all([
+    getStoredBatch(write, batchId),
+    loadPendingTasks(write, batchId, IMPORT_CHUNK_SIZE + 1),
+  ]);
   const chunk = pendingTasks.slice(0, IMPORT_CHUNK_SIZE);
   if (chunk.length === 0) return false;
 
-  const members = await lockMembers(write, uniq([creatorId, ...chunk.map(({ assigneeId }) => assigneeId)]));
   const templateIds = uniq(compact(chunk.map(({ templateId }) => templateId)));
-  const templates = await selectTemplates(write.db, write.orgId).where(isAnyOf('id', templateIds)).execute();
+  const [members, templates] = await Promise.all([
+    lockMembers(write, uniq([creatorId, ...chunk.map(({ assigneeId }) => assigneeId)])),
+    selectTemplates(write.db, write.orgId).where(isAnyOf('id', templateIds)).execute(),
+  ]);
   // The tasks belong to the batch's creator, also when an admin resumes it.
   const creator = members.get(creatorId) ?? write.actor;
 
   const outcomes = chunk.map((plannedTask) => ({
     row: plannedTask.row,
     result: buildPlannedTask(plannedTask, {
-      ...write,
+      now: write.now,
+      createId: write.createId,
       actor: creator,
       assignee: members.get(plannedTask.assigneeId),
       template: templates.find(({ id }) => id === plannedTask.templateId),

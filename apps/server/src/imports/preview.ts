@@ -10,13 +10,13 @@ import { findDuplicates } from './duplicates';
 /** Plans `input` against the organisation as it is now. Generation stores exactly this result. */
 export async function previewImport(context: ReadContext, input: PreviewInput): Promise<PreviewResponse> {
   const { db, actor, now } = context;
-  const plan = planImport(input, {
-    timezone: (await getOrganisation(db, actor.orgId)).timezone,
-    members: await selectMembers(db, actor.orgId).execute(),
-    sites: await selectSites(db, actor.orgId).execute(),
-    templates: await selectTemplates(db, actor.orgId).execute(),
-    now,
-  });
+  const [{ timezone }, members, sites, templates] = await Promise.all([
+    getOrganisation(db, actor.orgId),
+    selectMembers(db, actor.orgId).execute(),
+    selectSites(db, actor.orgId).execute(),
+    selectTemplates(db, actor.orgId).execute(),
+  ]);
+  const plan = planImport(input, { timezone, members, sites, templates, now });
   if ('question' in plan) return plan;
 
   const plannedRows = new Set(plan.tasks.map(({ row }) => row));

@@ -37,5 +37,6 @@ export type EventDetails = Pick<StatusEvent, 'parentId' | 'type' | 'from' | 'to'
   Partial<Pick<StatusEvent, 'at' | 'note'>>;
 
 export function createEvent(details: EventDetails, { now, createId }: Omit<ActionContext, 'actor'>): StatusEvent {
-  return { ...details, id: createId(), at: details.at ?? now, receivedAt: now, note: details.note ?? null };
+  const { parentId, type, from, to, byId, at = now, note = null } = details;
+  return { id: createId(), parentId, type, from, to, byId, at, receivedAt: now, note };
 }

@@ -14,7 +14,7 @@ const ROW_ERRORS_BY_FIELD = new Map([
 /** Builds `plannedTask`, or says why it has become invalid since it was planned. */
 export function buildPlannedTask(plannedTask: PlannedTask, context: BuildTaskContext): Task | RowError {
   try {
-    return buildTask({ ...plannedTask, autoAccept: false }, context);
+    return buildTask({ autoAccept: false, ...plannedTask }, context);
   } catch (error) {
     const [field = ''] = error instanceof ValidationError ? Object.keys(error.errors ?? {}) : [];
     const rowError = ROW_ERRORS_BY_FIELD.get(field);

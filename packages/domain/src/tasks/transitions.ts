@@ -85,7 +85,6 @@ function submitTask(task: Task, input: TaskActionInput<'submit'>, context: Trans
   const attempt = task.attempt + 1;
   assertAttempt(input.attempt ?? attempt, attempt);
   const response: FormResponse = {
-    ...buildResponseContent(context.fields, input.values, input.notes),
     id: context.createId(),
     taskId: task.id,
     requestId: null,
@@ -93,6 +92,7 @@ function submitTask(task: Task, input: TaskActionInput<'submit'>, context: Trans
     submittedById: context.actor.id,
     submittedAt: context.performedAt,
     returnComment: null,
+    ...buildResponseContent(context.fields, input.values, input.notes),
   };
   const startedTask = task.status === 'in_progress' ? task : recordStatus(task, 'in_progress', context);
   const submittedTask: Task = {
@@ -123,7 +123,7 @@ function returnTask(task: Task, { attempt, comment }: TaskActionInput<'return'>,
 export function applyTaskAction(task: Task, action: TaskAction, actionContext: TaskActionContext): Task {
   assertCanPerformTaskAction(actionContext.actor, task, action.type);
   const performedAt = clampPerformedAt(action.performedAt, task.createdAt, actionContext.now);
-  const context = { ...actionContext, performedAt };
+  const context = { performedAt, ...actionContext };
   return match(action)
     .with({ type: 'edit' }, (input) => editTask(task, input, context))
     .with({ type: 'start' }, () => recordStatus(task, 'in_progress', context))

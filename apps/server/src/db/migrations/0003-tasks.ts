@@ -59,7 +59,8 @@ export default `
   create index on tasks (org_id, due_at, id) where status not in ('accepted', 'cancelled');
   create index on tasks (org_id, assignee_id, due_at, id) where status not in ('accepted', 'cancelled');
   create index on tasks (org_id, creator_id, due_at, id) where status not in ('accepted', 'cancelled');
-  create index on tasks (org_id, due_at, id) where status = 'cancelled';
+  create index on tasks (org_id, site_id, due_at, id) where status not in ('accepted', 'cancelled') and site_id is not null;
+  create index on tasks (org_id, status, due_at, id) where status not in ('open', 'accepted');
   create index on tasks (org_id, due_at, id) where flagged;
   create index on tasks (org_id, assignee_id, updated_at) where status in ('accepted', 'cancelled');
   create index on tasks (org_id, creator_id, updated_at) where status in ('accepted', 'cancelled');
