@@ -9,6 +9,7 @@ export const VIEWPORTS = {
 };
 
 const LAYOUT_DELAY_MS = 400;
+const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
 
 async function saveScreenshots(page: Page, pathPrefix: string) {
   const originalViewport = page.viewportSize();
@@ -28,10 +29,9 @@ export async function checkScreen(page: Page, screenName: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))));
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
+    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+    // The schemes differ only in colours, so the other rules run once.
+    const { violations } = await (colorScheme === 'dark' ? axe.withRules(COLOUR_RULES) : axe).analyze();
     const seriousViolations = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

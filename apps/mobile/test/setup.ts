@@ -1,6 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
-configure({ asyncUtilTimeout: 20_000 });
+// React Native loads its components on first render, which on a cold Babel cache takes many seconds.
+configure({ asyncUtilTimeout: 60_000 });
 
 jest.mock(
   'react-native-safe-area-context',
