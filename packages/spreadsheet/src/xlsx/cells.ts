@@ -17,14 +17,20 @@ export interface WorkbookContext {
   uses1904Dates: boolean;
 }
 
+function padToTwoDigits(value: number): string {
+  return value < 10 ? `0${value}` : String(value);
+}
+
 function convertSerialDate(serial: number, uses1904Dates: boolean): Cell | undefined {
   const dayCount = !uses1904Dates && serial < FALSE_LEAP_DAY_SERIAL ? serial + 1 : serial;
   const epochMs = uses1904Dates ? EPOCH_1904_MS : EPOCH_1900_MS;
   const date = new Date(epochMs + Math.round(dayCount * SECONDS_PER_DAY) * 1000);
   const isInRange = serial >= 0 && date.getUTCFullYear() <= MAX_YEAR;
   if (!isInRange) return undefined;
-  const datetime = date.toISOString().slice(0, 'YYYY-MM-DDTHH:mm:ss'.length);
-  return serial < 1 ? { time: datetime.slice('YYYY-MM-DDT'.length) } : { datetime };
+  // Several times faster than `toISOString`.
+  const day = `${date.getUTCFullYear()}-${padToTwoDigits(date.getUTCMonth() + 1)}-${padToTwoDigits(date.getUTCDate())}`;
+  const time = `${padToTwoDigits(date.getUTCHours())}:${padToTwoDigits(date.getUTCMinutes())}:${padToTwoDigits(date.getUTCSeconds())}`;
+  return serial < 1 ? { time } : { datetime: `${day}T${time}` };
 }
 
 function convertIsoDate(text: string): Cell {

@@ -16,7 +16,8 @@ export interface XmlHandler {
 }
 
 function removePrefix(name: string): string {
-  return name.slice(name.indexOf(':') + 1);
+  // Nearly every element of a sheet is `c` or `v`.
+  return name.length === 1 ? name : name.slice(name.indexOf(':') + 1);
 }
 
 /** Parses the part at `path` while it inflates, so that its XML is never held in memory. */
