@@ -4,7 +4,7 @@ import { useAtomValue } from 'jotai';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { FloatingButton } from '../../../ui/Button';
 import { useNow } from '../../../ui/now';
 import { EmptyState } from '../../../ui/states';
@@ -52,7 +52,10 @@ export const OwnTaskList = memo(function OwnTaskList({ party, onOpen }: OwnTaskL
   const members = useTable('member');
   const canCreate = usePermission('createTasks');
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
-  const filter = useMemo(() => toTaskFilter(choices, now), [choices, now]);
+  const { status, due, siteId } = choices;
+  // Deferred, so that a typed letter shows before the list is filtered.
+  const search = useDeferredValue(choices.search);
+  const filter = useMemo(() => toTaskFilter({ status, due, siteId, search }, now), [status, due, siteId, search, now]);
   const { tasks, olderTasks } = useFilteredTasks(party, filter);
 
   const isCreatorList = party === 'creatorId';
@@ -75,7 +78,7 @@ export const OwnTaskList = memo(function OwnTaskList({ party, onOpen }: OwnTaskL
       rowVariant={isCreatorList ? 'full' : 'own'}
       hasBulkActions={isCreatorList}
       emptyState={
-        choices === DEFAULT_CHOICES ? (
+        choices === DEFAULT_CHOICES && search === '' ? (
           <NoTasks party={party} />
         ) : (
           <NoMatches onClear={() => setChoices(DEFAULT_CHOICES)} />

@@ -14,6 +14,9 @@ import type { TaskListItem } from './sections';
 import { TaskFilterBar, type FilterControls } from './TaskFilterBar';
 import { TaskRow, type TaskRowProps, type TaskRowVariant } from './TaskRow';
 
+/** FlashList's default on a device. On the web it would render twice as many rows outside the window. */
+const DRAW_DISTANCE = 250;
+
 interface TaskListProps {
   tasks: readonly TaskSummary[];
   /** Lays out `tasks`. Must be memoised, and must give each task its own row if `isSelecting`. */
@@ -93,6 +96,7 @@ export function TaskList(props: TaskListProps): ReactNode {
           keyExtractor={({ id }) => id}
           getItemType={({ type }) => type}
           renderItem={renderItem}
+          drawDistance={DRAW_DISTANCE}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}

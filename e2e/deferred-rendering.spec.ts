@@ -1,0 +1,47 @@
+import { range } from 'es-toolkit';
+import { fillField, getField, getRow, getText, openTab, pressButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('a required field at the end of a long form blocks Submit', async ({ shop, ana, openApp }) => {
+  const fields = range(100).map((index) => ({
+    id: `q${index}`,
+    label: `Question ${index}`,
+    type: 'number',
+    mandatory: index === 99,
+  }));
+  const { id: templateId } = await shop.createTemplate(fields);
+  const task = await shop.createTask(ana, { templateId });
+  const page = await openApp(ana, `/tasks/${task.id}`);
+  await pressButton(page, 'Submit');
+
+  await expect(getField(page, 'Question 99')).toHaveAttribute('aria-invalid', 'true');
+  await expect(getField(page, 'Question 99')).toBeInViewport();
+});
+
+test('a tab that was left keeps its search and closes its task', async ({ shop, ana, openApp }) => {
+  await shop.createTask(ana, { title: 'Count cups' });
+  const page = await openApp(ana);
+  await fillField(page, 'Search tasks', 'cups');
+  await getRow(page, 'Count cups').click();
+  await openTab(page, 'Requests');
+  await expect(getText(page, 'No requests yet')).toBeVisible();
+  await openTab(page, 'My Tasks');
+
+  await expect(getField(page, 'Search tasks')).toHaveValue('cups');
+  await expect(getText(page, 'No task open')).toBeVisible();
+});
+
+test('a picker whose download failed is retried, and the form keeps its input', async ({ shop, openApp }) => {
+  const page = await openApp(shop.manager);
+  await page.route('**/date-pickers-*.js', (route) => route.abort());
+  await page.goto('/tasks/new');
+  await fillField(page, 'Title', 'Count oat milk');
+  await pressButton(page, /^Due time:/);
+  await expect(getText(page, 'This needs a connection the first time.')).toBeVisible();
+  await pressButton(page, 'Cancel');
+  await page.unrouteAll();
+  await pressButton(page, /^Due time:/);
+  await pressButton(page, 'Done');
+
+  await expect(getField(page, 'Title')).toHaveValue('Count oat milk');
+});
