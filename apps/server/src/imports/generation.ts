@@ -81,8 +81,8 @@ async function generateChunk(write: MemberWrite, batchId: string): Promise<boole
   }));
   const tasks = outcomes.flatMap(({ result }) => (result instanceof RowError ? [] : [result]));
   insertTasks(write, tasks);
-  await saveOutcomes(write, batchId, outcomes);
-  await notifyNewAssignees(write, batchId, tasks, creator.name);
+  // One round trip. The statements run in this order.
+  await Promise.all([saveOutcomes(write, batchId, outcomes), notifyNewAssignees(write, batchId, tasks, creator.name)]);
   return pendingTasks.length > chunk.length;
 }
 

@@ -13,7 +13,8 @@ export async function previewImport(context: ReadContext, input: PreviewInput): 
   const [{ timezone }, members, sites, templates] = await Promise.all([
     getOrganisation(db, actor.orgId),
     selectMembers(db, actor.orgId).execute(),
-    selectSites(db, actor.orgId).execute(),
+    // Without each site's members, which planning does not use.
+    selectSites(db, actor.orgId).clearSelect().selectAll().execute(),
     selectTemplates(db, actor.orgId).execute(),
   ]);
   const plan = planImport(input, { timezone, members, sites, templates, now });

@@ -69,8 +69,8 @@ export async function authenticateToken(
   const [session] = rows;
   if (!session) throw new ProblemError(401, 'unauthenticated', 'Sign in to continue.');
 
-  const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
-  if (addMilliseconds(session.expiresAt, RENEWAL_INTERVAL_MS) < expiresAt) {
+  if (Date.parse(session.expiresAt) - Date.parse(now) < SESSION_LIFETIME_MS - RENEWAL_INTERVAL_MS) {
+    const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
     await db.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute();
   }
 

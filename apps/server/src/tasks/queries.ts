@@ -13,8 +13,8 @@ import { isVisibleTask, OWNER_COLUMNS } from './visibility';
 const DETAIL_COLUMNS = [selectAttempts('tasks').as('attempts'), selectHistory('tasks').as('history')] as const;
 const IS_FINISHED = sql`status in (${sql.join(FINISHED_STATUSES.map((status) => sql.lit(status)))})`;
 
-export function selectVisibleTasks({ db, actor }: ReadContext): TaskQuery<object> {
-  return db.selectFrom('tasks').where(isVisibleTask(actor));
+export function selectVisibleTasks({ db, actor }: ReadContext, filter?: TaskFilter): TaskQuery<object> {
+  return db.selectFrom('tasks').where(isVisibleTask(actor, filter));
 }
 
 function selectTaskDetails(context: ReadContext): TaskQuery<Task> {
@@ -38,11 +38,11 @@ export const loadCachedTasks: RecordLoader<Task> = (context, selection) => {
 };
 
 export function listTasks(context: ReadContext, query: TaskListQuery): Promise<Page<TaskSummary>> {
-  return paginateTasks(context, selectVisibleTasks(context).selectAll('tasks'), query);
+  return paginateTasks(context, selectVisibleTasks(context, query).selectAll('tasks'), query);
 }
 
 export function countTasks(context: ReadContext, filter: TaskFilter): Promise<TaskCount> {
-  return selectVisibleTasks(context)
+  return selectVisibleTasks(context, filter)
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where(matchesTaskFilter(filter, context.now))
     .executeTakeFirstOrThrow();
