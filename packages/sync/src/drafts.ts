@@ -22,6 +22,9 @@ export function formatTaskDraftId(task: { id: string; attempt: number }): string
 }
 
 export class DraftStore {
+  /** Known to be readable, so that each keystroke need not validate the whole draft again. */
+  private lastSavedJson: string | undefined;
+
   constructor(private readonly store: KeyValueStore) {}
 
   listDraftIds(): string[] {
@@ -36,7 +39,8 @@ export class DraftStore {
   saveDraft(draftId: string, draft: Draft): void {
     this.backUpIfUnreadable(draftId);
     const storedDraft: StoredDraft = { formatVersion: 1, savedAt: new Date().toISOString(), draft };
-    this.store.set(KEY_PREFIX + draftId, JSON.stringify(storedDraft));
+    this.lastSavedJson = JSON.stringify(storedDraft);
+    this.store.set(KEY_PREFIX + draftId, this.lastSavedJson);
   }
 
   deleteDraft(draftId: string): void {
@@ -60,7 +64,7 @@ export class DraftStore {
 
   private backUpIfUnreadable(draftId: string): void {
     const json = this.store.getString(KEY_PREFIX + draftId);
-    if (json !== undefined && !this.readStoredDraft(draftId)) {
+    if (json !== undefined && json !== this.lastSavedJson && !this.readStoredDraft(draftId)) {
       this.store.set(`${UNREADABLE_KEY_PREFIX}${draftId}/${createRandomId()}`, json);
     }
   }
