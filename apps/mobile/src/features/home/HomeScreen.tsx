@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { Activity, type ReactNode } from 'react';
+import { Activity, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
@@ -17,6 +17,20 @@ function CountedTab({ tab, isSelected }: { tab: HomeTab; isSelected: boolean }):
   const count = useAtomValue(tab.countAtom);
   return (
     <Tab label={tab.label} count={count} isSelected={isSelected} onPress={() => router.setParams({ tab: tab.id })} />
+  );
+}
+
+/** Mounts when first selected and then stays mounted, so that returning to a tab does not build its list again. */
+function TabPanel({ tab, isSelected }: { tab: HomeTab; isSelected: boolean }): ReactNode {
+  const [wasSelected, setWasSelected] = useState(isSelected);
+  if (isSelected && !wasSelected) setWasSelected(true);
+  if (!wasSelected) return null;
+  return (
+    <Activity mode={isSelected ? 'visible' : 'hidden'}>
+      <View role="tabpanel" aria-label={tab.label} style={layoutStyles.fill}>
+        {tab.content}
+      </View>
+    </Activity>
   );
 }
 
@@ -39,11 +53,7 @@ export function HomeScreen(): ReactNode {
         ))}
       </TabBar>
       {tabs.map((tab) => (
-        <Activity key={tab.id} mode={tab === selectedTab ? 'visible' : 'hidden'}>
-          <View role="tabpanel" aria-label={tab.label} style={layoutStyles.fill}>
-            {tab.content}
-          </View>
-        </Activity>
+        <TabPanel key={tab.id} tab={tab} isSelected={tab === selectedTab} />
       ))}
     </Screen>
   );
