@@ -131,9 +131,10 @@ export function runMemberWrite<Outcome>(
     return operation({
       actor,
       ...write,
-      // Members are not notified of their own actions.
+      // Members know what they did themselves, but not that it stopped a schedule.
       queueNotification: (memberId, message) => {
-        if (memberId !== actor.id) write.queueNotification(memberId, message);
+        if (memberId !== actor.id || message.data.kind === 'schedule_paused')
+          write.queueNotification(memberId, message);
       },
     });
   });

@@ -45,6 +45,14 @@ export function createApp(settings: Settings, logStream: LogStream | undefined):
   });
 }
 
+/** Many clients send a JSON content type on every request, also without a body, which Fastify would refuse. */
+function registerJsonParser(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parseJson(request, body || '{}', done);
+  });
+}
+
 function registerSchemaCompilers(app: FastifyInstance): void {
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input: unknown) => {
     // An absent body is valid wherever every field is optional.
@@ -61,6 +69,7 @@ export async function configureApp(
 ): Promise<void> {
   const { CORS_ORIGINS } = services.settings;
   app.decorate('services', services);
+  registerJsonParser(app);
   registerSchemaCompilers(app);
   app.setErrorHandler(sendProblem);
 

@@ -123,3 +123,9 @@ test('an admin who resumes a deactivated creator’s schedule takes it over', as
   const { body } = await shop.manager.patch(`/schedules/${schedule.id}`, { paused: false });
   expect(body).toMatchObject({ paused: false, creatorId: shop.manager.id });
 });
+
+test('an admin who deactivates the assignee of their own schedule is told that it paused', async ({ shop, ana }) => {
+  const schedule = await createSchedule(shop.manager, { assigneeId: ana.id });
+  await shop.manager.patch(`/members/${ana.id}`, { active: false });
+  expect(await listPausedScheduleIds(shop.manager)).toEqual([schedule.id]);
+});

@@ -79,3 +79,8 @@ test('search treats wildcards as text', async ({ shop, ana }) => {
   const { body } = await ana.get(`/tasks?search=${encodeURIComponent('50% off')}`);
   expect(body.items).toMatchObject([{ title: 'Mark 50% OFF' }]);
 });
+
+test('an action takes a JSON content type without a body', async ({ ana, task }) => {
+  const { body } = await ana.post(`/tasks/${task.id}/start`, undefined, { 'content-type': 'application/json' });
+  expect(body.status).toBe('in_progress');
+});
