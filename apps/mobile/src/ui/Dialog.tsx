@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +13,8 @@ interface DialogProps extends PropsWithChildren {
   /** `fill` gives the children a fixed height and no scrolling, for a list. */
   layout?: 'page' | 'fill';
   closeLabel?: string;
+  /** Makes Back and Escape do nothing, so that a slip cannot discard typed input. */
+  hasUnsavedChanges?: boolean;
   onClose: () => void;
   /** Buttons after the one that closes. */
   actions?: ReactNode;
@@ -22,6 +25,7 @@ export function Dialog({
   title,
   layout = 'page',
   closeLabel = 'Cancel',
+  hasUnsavedChanges,
   onClose,
   actions,
   children,
@@ -29,7 +33,12 @@ export function Dialog({
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent aria-label={title} supportedOrientations={['portrait', 'landscape']} onRequestClose={onClose}>
+    <Modal
+      transparent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={hasUnsavedChanges ? noop : onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <View
           style={[

@@ -1,8 +1,10 @@
 import { router, type Href } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakpoint } from './breakpoints';
-import { layoutStyles } from './layout';
+import { Button } from './Button';
+import { layoutStyles, Row } from './layout';
 import { useAppTheme } from './theme';
 
 export interface ListSelection {
@@ -30,19 +32,27 @@ export function ListDetail({ getDetailHref, renderList, renderDetail, placeholde
   );
   // Closes the detail when a hidden tab keeps this mounted, since a form there could hold an outdated draft.
   useEffect(() => () => setOpenId(null), []);
+  // A small tablet that is turned upright keeps the open record, with any dialog on it.
+  const coversList = !isSplit && openId !== null;
 
   return (
     <View style={styles.container}>
       <View
         style={[
           isSplit ? styles.listPane : layoutStyles.fill,
+          coversList && styles.hidden,
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
-        {renderList({ openId: isSplit ? openId : null, onOpen })}
+        {renderList({ openId, onOpen })}
       </View>
-      {isSplit && (
+      {(isSplit || coversList) && (
         <View key={openId} style={layoutStyles.fill}>
+          {coversList && (
+            <Row>
+              <Button variant="text" label="Back to the list" icon={ArrowLeft} onPress={() => setOpenId(null)} />
+            </Row>
+          )}
           {openId === null ? placeholder : renderDetail(openId)}
         </View>
       )}
@@ -52,5 +62,6 @@ export function ListDetail({ getDetailHref, renderList, renderDetail, placeholde
 
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row' },
+  hidden: { display: 'none' },
   listPane: { width: '40%', minWidth: 320, maxWidth: 480, borderRightWidth: 1 },
 });

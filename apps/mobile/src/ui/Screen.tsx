@@ -53,11 +53,12 @@ export function ActionBar({ notice, children }: PropsWithChildren<{ notice?: Rea
 interface ScreenProps extends HeaderProps, PropsWithChildren {
   /** `page` scrolls and pads a readable column. `fill` leaves both to the children, such as a list. */
   layout?: 'page' | 'fill';
+  hidesHeader?: boolean;
   /** Usually an `ActionBar`. */
   footer?: ReactNode;
 }
 
-export function Screen({ layout = 'page', footer, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({ layout = 'page', hidesHeader, footer, children, ...headerProps }: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
@@ -65,7 +66,7 @@ export function Screen({ layout = 'page', footer, children, ...headerProps }: Sc
   return (
     <InvalidFieldContext value={invalidFieldRegistry}>
       <View style={[layoutStyles.fill, { backgroundColor: colors.background }]}>
-        <Header {...headerProps} />
+        {!hidesHeader && <Header {...headerProps} />}
         {layout === 'fill' ? (
           <View style={layoutStyles.fill}>{children}</View>
         ) : (

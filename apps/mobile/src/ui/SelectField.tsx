@@ -1,4 +1,4 @@
-import { union, xor } from 'es-toolkit';
+import { intersection, union, xor } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -100,6 +100,11 @@ export function MultiSelectField<Value>({
 }: MultiSelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const labels = options.filter((option) => value.includes(option.value)).map(({ label }) => label);
+  // A value that is no longer offered, such as a deactivated member, cannot be unticked, so any change drops it.
+  const offeredValues = intersection(
+    value,
+    options.map((option) => option.value),
+  );
   const summary = labels.length > MAX_LISTED_LABELS ? `${labels.length} selected` : labels.join(', ');
   return (
     <>
@@ -117,8 +122,8 @@ export function MultiSelectField<Value>({
           options={options}
           isSearchable
           selectedValues={value}
-          onPick={(pickedValue) => onChange(xor(value, [pickedValue]))}
-          onPickAll={(pickedValues) => onChange(union(value, pickedValues))}
+          onPick={(pickedValue) => onChange(xor(offeredValues, [pickedValue]))}
+          onPickAll={(pickedValues) => onChange(union(offeredValues, pickedValues))}
           onClose={() => setIsOpen(false)}
         />
       )}

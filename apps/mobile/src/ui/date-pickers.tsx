@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Calendar, en, registerTranslation, TimePicker as ClockPicker } from 'react-native-paper-dates';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { LOCALE, toCalendarDate, USES_24_HOUR_CLOCK } from './locale';
+import { LOCALE, STARTS_WEEK_ON_MONDAY, toCalendarDate, USES_24_HOUR_CLOCK } from './locale';
 import { PickerThemeProvider } from './PickerThemeProvider';
 
 // Month names and formats follow the device's locale; the pickers' buttons stay in the app's language.
@@ -29,7 +29,7 @@ export function DatePicker({ label, value, onPick, onClose }: PickerProps): Reac
         <Calendar
           mode="single"
           locale={LOCALE}
-          startWeekOnMonday
+          startWeekOnMonday={STARTS_WEEK_ON_MONDAY}
           date={value ? parseISO(value) : undefined}
           onChange={pickDate}
         />
@@ -65,7 +65,9 @@ export function TimePicker({ label, value, onPick, onClose }: PickerProps): Reac
             focused={focusedUnit}
             onFocusInput={setFocusedUnit}
             onChange={({ focused, ...newTime }) => {
-              setTime(newTime);
+              // The picker reports a 12 typed under AM as noon. Its PM switch, unlike typing, also sets `focused`.
+              const isTypedMidnight = !USES_24_HOUR_CLOCK && !focused && time.hours < 12 && newTime.hours === 12;
+              setTime(isTypedMidnight ? { ...newTime, hours: 0 } : newTime);
               if (focused) setFocusedUnit(focused);
             }}
           />

@@ -17,6 +17,7 @@ export interface FieldBinding<Value> {
 export interface FormSubmission {
   submit: () => void;
   isSubmitting: boolean;
+  hasUnsavedChanges: boolean;
   /** The latest failure. */
   error: Error | null;
   /** Whether `error` is shown beside a field, so that it needs no banner. */
@@ -27,15 +28,17 @@ export interface InputForm<Values> extends FormSubmission {
   values: Values;
   /** Errors by dotted path. One disappears when its top-level value is edited. */
   fieldErrors: FieldErrors;
-  hasUnsavedChanges: boolean;
   setValues: (changes: Partial<Values>) => void;
   bindField: <Name extends keyof Values & string>(name: Name) => FieldBinding<Values[Name]>;
 }
 
 interface InputFormOptions<Values, Result> {
   initialValues: Values;
-  /** Validates with `parseInput` and saves. `idempotencyKey` stays the same until a value changes. */
-  onSubmit: (values: Values, idempotencyKey: string) => Result | Promise<Result>;
+  /**
+   * Validates with `parseInput` and saves. `idempotencyKey` stays the same until a value changes.
+   * An edit sends only `changedValues`, so that it does not undo somebody else's.
+   */
+  onSubmit: (values: Values, idempotencyKey: string, changedValues: Partial<Values>) => Result | Promise<Result>;
   /** Runs once `hasUnsavedChanges` is false, so it can navigate away. */
   onSuccess?: (result: Result) => void;
 }
@@ -54,9 +57,13 @@ export function useInputForm<Values extends object, Result>(
   }));
   const [savedValues, setSavedValues] = useState(values);
   const mutation = useMutation({
-    mutationFn: async (submittedValues: Values) => ({
-      result: await options.onSubmit(submittedValues, idempotencyKey),
-    }),
+    mutationFn: async (submittedValues: Values) => {
+      const changedValues = pickBy(
+        submittedValues,
+        (value, name) => !isEqual(value, savedValues[name as keyof Values]),
+      );
+      return { result: await options.onSubmit(submittedValues, idempotencyKey, changedValues) };
+    },
     onSuccess: (_outcome, submittedValues) => setSavedValues(submittedValues),
   });
 
@@ -129,7 +136,11 @@ interface FormDialogProps extends PropsWithChildren {
 
 export function FormDialog({ form, submitLabel, children, ...dialogProps }: FormDialogProps): ReactNode {
   return (
-    <Dialog {...dialogProps} actions={<SubmitButton form={form} label={submitLabel} />}>
+    <Dialog
+      {...dialogProps}
+      hasUnsavedChanges={form.hasUnsavedChanges}
+      actions={<SubmitButton form={form} label={submitLabel} />}
+    >
       {children}
       <FormError form={form} />
     </Dialog>

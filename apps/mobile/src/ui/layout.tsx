@@ -25,7 +25,7 @@ export function Row({ gap = 'sm', fill, wrap, style, ...props }: StackProps & { 
 const gapStyles = StyleSheet.create(mapValues(SPACE, (gap) => ({ gap })));
 
 export const layoutStyles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
   alignTop: { alignItems: 'flex-start' },

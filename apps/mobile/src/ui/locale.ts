@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
 
 const [deviceLocale] = getLocales();
 const [deviceCalendar] = getCalendars();
@@ -9,7 +9,9 @@ const [deviceCalendar] = getCalendars();
 export const LOCALE = deviceLocale.languageTag;
 export const DECIMAL_SEPARATOR = deviceLocale.decimalSeparator ?? '.';
 export const DEVICE_TIME_ZONE = deviceCalendar.timeZone ?? 'UTC';
-export const USES_24_HOUR_CLOCK = deviceCalendar.uses24hourClock ?? undefined;
+export const USES_24_HOUR_CLOCK =
+  deviceCalendar.uses24hourClock ?? !new Intl.DateTimeFormat(LOCALE, { hour: 'numeric' }).resolvedOptions().hour12;
+export const STARTS_WEEK_ON_MONDAY = deviceCalendar.firstWeekday !== Weekday.SUNDAY;
 
 // Created once: constructing a formatter costs far more than using one.
 const DAY_OPTIONS = { weekday: 'short', day: 'numeric', month: 'short' } as const;

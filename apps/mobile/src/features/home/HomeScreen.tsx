@@ -7,6 +7,7 @@ import { Screen } from '../../ui/Screen';
 import { Tab, TabBar } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
+import { useIsKeyboardOpen } from '../../ui/use-is-keyboard-open';
 import { createVisibleEntriesAtom } from '../shell/visibility';
 import { useActor, useOrganisation } from '../sync/records';
 import { HOME_TABS, type HomeTab } from './tabs';
@@ -38,6 +39,7 @@ export function HomeScreen(): ReactNode {
   const { tab: tabId } = useLocalSearchParams<{ tab?: string }>();
   const tabs = useAtomValue(visibleTabsAtom);
   const selectedTab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
+  const isKeyboardOpen = useIsKeyboardOpen();
   // Tablets are shared, so Home always says who is signed in.
   const signedInName = (
     <Text tone="faint" numberOfLines={1} style={styles.signedInName}>
@@ -46,12 +48,20 @@ export function HomeScreen(): ReactNode {
   );
 
   return (
-    <Screen title={useOrganisation().name} layout="fill" onBack={null} headerActions={signedInName}>
-      <TabBar>
-        {tabs.map((tab) => (
-          <CountedTab key={tab.id} tab={tab} isSelected={tab === selectedTab} />
-        ))}
-      </TabBar>
+    <Screen
+      title={useOrganisation().name}
+      layout="fill"
+      onBack={null}
+      hidesHeader={isKeyboardOpen}
+      headerActions={signedInName}
+    >
+      {!isKeyboardOpen && (
+        <TabBar>
+          {tabs.map((tab) => (
+            <CountedTab key={tab.id} tab={tab} isSelected={tab === selectedTab} />
+          ))}
+        </TabBar>
+      )}
       {tabs.map((tab) => (
         <TabPanel key={tab.id} tab={tab} isSelected={tab === selectedTab} />
       ))}

@@ -3,8 +3,8 @@ import { requestActionSchema, type RequestAction, type RequestSummary } from '@t
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { GuardedActionBar } from '../../ui/GuardedActionBar';
 import { FormError, SubmitButton, useAction } from '../../ui/input-form';
-import { ActionBar } from '../../ui/Screen';
 import { CommentDialog } from '../history/CommentDialog';
 import { useSyncClient } from '../sync/client';
 import { formatRequestTitle, useTypeName } from './request-text';
@@ -25,7 +25,7 @@ export function DecisionBar({ request }: { request: RequestSummary }): ReactNode
   const [isRejecting, setIsRejecting] = useState(false);
   const approveAction = useAction(() => dispatchAction({ type: 'approve' }));
   return (
-    <ActionBar notice={<FormError form={approveAction} />}>
+    <GuardedActionBar notice={<FormError form={approveAction} />}>
       <Button label="Reject" onPress={() => setIsRejecting(true)} />
       <SubmitButton form={approveAction} label="Approve" />
       {isRejecting && (
@@ -37,7 +37,7 @@ export function DecisionBar({ request }: { request: RequestSummary }): ReactNode
           onClose={() => setIsRejecting(false)}
         />
       )}
-    </ActionBar>
+    </GuardedActionBar>
   );
 }
 
@@ -45,7 +45,7 @@ export function WithdrawalBar({ request }: { request: RequestSummary }): ReactNo
   const dispatchAction = useRequestDispatch(request);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <ActionBar>
+    <GuardedActionBar>
       <Button label="Withdraw" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmDialog
@@ -57,6 +57,6 @@ export function WithdrawalBar({ request }: { request: RequestSummary }): ReactNo
           onClose={() => setIsConfirming(false)}
         />
       )}
-    </ActionBar>
+    </GuardedActionBar>
   );
 }

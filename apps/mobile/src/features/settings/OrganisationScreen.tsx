@@ -15,11 +15,11 @@ export function OrganisationScreen(): ReactNode {
   const writeOnline = useOnlineWrite();
   const form = useInputForm({
     initialValues: { name, timezone, currency },
-    onSubmit: (values) =>
+    onSubmit: (_values, _idempotencyKey, changedValues) =>
       writeOnline({
         method: 'PATCH',
         path: '',
-        body: parseInput(updateOrganisationSchema, values),
+        body: parseInput(updateOrganisationSchema, changedValues),
         schema: organisationSchema,
       }),
     onSuccess: goBack,

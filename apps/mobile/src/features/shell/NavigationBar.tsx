@@ -89,7 +89,9 @@ export function NavigationBar({ isRail }: { isRail: boolean }): ReactNode {
   const { board } = useAppTheme();
   const pathname = usePathname();
   const destinations = useAtomValue(visibleDestinationsAtom);
-  const currentPath = destinations.filter(({ path }) => pathname.startsWith(path)).at(-1)?.path;
+  const currentPath = destinations
+    .filter(({ path, relatedPath }) => pathname.startsWith(path) || pathname === relatedPath)
+    .at(-1)?.path;
   const shownCount = isRail || destinations.length <= MAX_BOTTOM_BAR_ITEMS ? Infinity : MAX_BOTTOM_BAR_ITEMS - 1;
   const overflow = destinations.slice(shownCount);
   const items = (

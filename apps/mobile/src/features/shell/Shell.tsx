@@ -6,6 +6,7 @@ import { useBreakpoint } from '../../ui/breakpoints';
 import { layoutStyles } from '../../ui/layout';
 import { usePrefetchPickers } from '../../ui/PickerDialog';
 import { useAppTheme } from '../../ui/theme';
+import { useIsKeyboardOpen } from '../../ui/use-is-keyboard-open';
 import { QueueBreadcrumbs } from '../monitoring/QueueBreadcrumbs';
 import { NotificationEffects } from '../notifications/NotificationEffects';
 import { PermissionPrompt } from '../notifications/PermissionPrompt';
@@ -15,13 +16,14 @@ import { NavigationBar } from './NavigationBar';
 export function Shell(): ReactNode {
   const { colors } = useAppTheme();
   const hasRail = useBreakpoint('rail');
+  const isKeyboardOpen = useIsKeyboardOpen();
   usePrefetchPickers();
   return (
     <View style={hasRail ? styles.withRail : styles.withBottomBar}>
-      <NavigationBar isRail={hasRail} />
+      {(hasRail || !isKeyboardOpen) && <NavigationBar isRail={hasRail} />}
       <SafeAreaView role="main" edges={['top', 'right', hasRail ? 'bottom' : 'left']} style={layoutStyles.fill}>
         <SyncStatusBar />
-        <PermissionPrompt />
+        {!isKeyboardOpen && <PermissionPrompt />}
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
       </SafeAreaView>
       <NotificationEffects />

@@ -11,6 +11,8 @@ import { canOverseeAtom, createPermissionAtom } from './visibility';
 
 export interface Destination {
   path: string;
+  /** Another path under which this destination is the current one. */
+  relatedPath?: string;
   label: string;
   icon: LucideIcon;
   /** Without it, every member sees the destination. */
@@ -21,7 +23,7 @@ export interface Destination {
 export const DESTINATIONS: Destination[] = [
   { path: '/', label: 'Home', icon: ClipboardList },
   { path: '/inbox', label: 'Inbox', icon: Inbox, countAtom: unreadCountAtom },
-  { path: '/overview', label: 'Overview', icon: ChartColumn, isVisibleAtom: canOverseeAtom },
+  { path: '/overview', relatedPath: '/results', label: 'Overview', icon: ChartColumn, isVisibleAtom: canOverseeAtom },
   { path: '/schedules', label: 'Schedules', icon: Repeat, isVisibleAtom: createPermissionAtom('reviewTasks') },
   { path: '/imports', label: 'Import', icon: FileSpreadsheet, isVisibleAtom: createPermissionAtom('reviewTasks') },
   { path: '/settings', label: 'Settings', icon: Settings },

@@ -1,6 +1,12 @@
 import { parseInput } from '@trm/domain/errors';
 import { isAssignable } from '@trm/domain/members/permissions';
-import { siteDetailsSchema, siteSchema, type Site, type SiteDetails } from '@trm/domain/sites/schemas';
+import {
+  siteDetailsSchema,
+  siteSchema,
+  updateSiteSchema,
+  type Site,
+  type SiteDetails,
+} from '@trm/domain/sites/schemas';
 import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useState, type ReactNode } from 'react';
@@ -27,11 +33,13 @@ function SiteForm({ site }: { site: Site | undefined }): ReactNode {
   const [isClosed] = useState(site?.closed ?? false);
   const form = useInputForm<SiteDetails, Site>({
     initialValues: site ?? { name: '', code: '', timezone, leadId: '', memberIds: [] },
-    onSubmit: (values, idempotencyKey) =>
+    onSubmit: (values, idempotencyKey, changedValues) =>
       writeOnline({
         method: site ? 'PATCH' : 'POST',
         path: site ? `/sites/${site.id}` : '/sites',
-        body: { ...parseInput(siteDetailsSchema, values), ...(isClosed && { closed: false }) },
+        body: site
+          ? parseInput(updateSiteSchema, { ...changedValues, ...(isClosed && { closed: false }) })
+          : parseInput(siteDetailsSchema, values),
         idempotencyKey,
         schema: siteSchema,
       }),

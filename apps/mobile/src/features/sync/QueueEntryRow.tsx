@@ -3,44 +3,27 @@ import type { QueueEntry } from '@trm/sync/queue-entry';
 import { capitalize, lowerCase } from 'es-toolkit';
 import { router } from 'expo-router';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { FormError, useAction } from '../../ui/input-form';
 import { Column, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
-import { formatCount, formatInstant } from '../../ui/locale';
+import { formatInstant } from '../../ui/locale';
 import { useNow } from '../../ui/now';
 import { MAX_CONTENT_WIDTH } from '../../ui/theme';
 import { useSyncClient } from './client';
+import { DiscardEntryButton } from './DiscardEntryButton';
 import { QueuedInput } from './QueuedInput';
 
 function OpenButton({ command }: { command: Command }): ReactNode {
   return <Button variant="text" label="Open" onPress={() => router.push(`/${command.kind}s/${command.recordId}`)} />;
 }
 
-function DiscardDialog({ entryId, onClose }: { entryId: string; onClose: () => void }): ReactNode {
-  const client = useSyncClient();
-  const dependentCount = client.countDependentEntries(entryId);
-  const dependentsText = dependentCount > 0 ? `, along with ${formatCount(dependentCount, 'later change')} to it` : '';
-  return (
-    <ConfirmDialog
-      title="Discard this change?"
-      message={`It will be removed from this device without being sent${dependentsText}.`}
-      closeLabel="Keep"
-      confirmLabel="Discard"
-      onConfirm={() => client.discardEntry(entryId)}
-      onClose={onClose}
-    />
-  );
-}
-
 function RefusalDetails({ entry, reason }: { entry: QueueEntry; reason: string }): ReactNode {
   const client = useSyncClient();
   const retryAction = useAction(() => client.retryEntry(entry.id));
-  const [isDiscarding, setIsDiscarding] = useState(false);
   return (
     <Column gap="md" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
       <Banner tone="warning" icon={CloudAlert} message={reason} />
@@ -49,9 +32,8 @@ function RefusalDetails({ entry, reason }: { entry: QueueEntry; reason: string }
       <Row wrap>
         <Button label="Retry" onPress={retryAction.submit} />
         <OpenButton command={entry.command} />
-        <Button variant="text" label="Discard" onPress={() => setIsDiscarding(true)} />
+        <DiscardEntryButton entryId={entry.id} />
       </Row>
-      {isDiscarding && <DiscardDialog entryId={entry.id} onClose={() => setIsDiscarding(false)} />}
     </Column>
   );
 }

@@ -6,9 +6,11 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useMemo, type ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
+import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/Screen';
 import { Tag } from '../../ui/Tag';
 import { parkedEntriesAtom, queueAtom, useSyncClient } from './client';
+import { DiscardEntryButton } from './DiscardEntryButton';
 import { QueuedInput } from './QueuedInput';
 
 /** The oldest command on `recordId` that the server has not confirmed. */
@@ -39,7 +41,14 @@ export function RefusalBanner({ recordId }: { recordId: string }): ReactNode {
   const entry = useUnconfirmedEntry(recordId);
   if (entry?.delivery.state !== 'parked') return null;
   const action = { label: 'Retry', onPress: () => client.retryEntry(entry.id) };
-  return <Banner tone="danger" title="Not sent" message={entry.delivery.reason} action={action} />;
+  return (
+    <Row>
+      <Column fill>
+        <Banner tone="danger" title="Not sent" message={entry.delivery.reason} action={action} />
+      </Column>
+      <DiscardEntryButton entryId={entry.id} />
+    </Row>
+  );
 }
 
 /** Shows the answers of a refused submission on `recordId`, or `fallback` if there is none. */

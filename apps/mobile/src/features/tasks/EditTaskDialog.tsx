@@ -1,6 +1,6 @@
 import type { TaskSummary } from '@trm/domain/tasks/schemas';
-import { pick, pickBy } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import { pick } from 'es-toolkit';
+import type { ReactNode } from 'react';
 import { DateTimeField } from '../../ui/date-fields';
 import { FormDialog, useInputForm } from '../../ui/input-form';
 import { AssigneeField } from './AssigneeField';
@@ -9,12 +9,9 @@ import { useTaskDispatch } from './use-task-dispatch';
 
 export function EditTaskDialog({ task, onClose }: { task: TaskSummary; onClose: () => void }): ReactNode {
   const dispatchAction = useTaskDispatch();
-  const [initialValues] = useState(() => pick(task, ['title', 'description', 'assigneeId', 'dueAt', 'priority']));
   const form = useInputForm({
-    initialValues,
-    // Only changed fields are sent, so that a queued edit does not undo somebody else's.
-    onSubmit: (values) =>
-      dispatchAction(task, { ...pickBy(values, (value, name) => value !== initialValues[name]), type: 'edit' }),
+    initialValues: pick(task, ['title', 'description', 'assigneeId', 'dueAt', 'priority']),
+    onSubmit: (_values, _idempotencyKey, changedValues) => dispatchAction(task, { ...changedValues, type: 'edit' }),
     onSuccess: onClose,
   });
   return (

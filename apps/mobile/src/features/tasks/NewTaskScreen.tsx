@@ -1,8 +1,9 @@
 import { isSentToMany } from '@trm/domain/schedules/task-draft';
+import type { CreateTaskInput } from '@trm/domain/tasks/schemas';
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
@@ -13,10 +14,11 @@ import { FormError, SubmitButton, useInputForm, type InputForm } from '../../ui/
 import { ActionBar, Screen } from '../../ui/Screen';
 import { createInitialTiming } from '../schedules/schedule-values';
 import { TimingFields } from '../schedules/TimingFields';
-import { useIsOffline } from '../sync/client';
+import { useIsOffline, useSyncClient } from '../sync/client';
 import { useOrganisation } from '../sync/records';
 import { AudienceField } from './AudienceField';
 import { AutoAcceptField, DescriptionField, PriorityField, TemplateField, TitleField } from './content-fields';
+import { useRefusedTask } from './use-refused-task';
 import { useSaveNewTask, type NewTaskValues } from './use-save-new-task';
 
 const DEFAULT_DUE_HOUR = 17;
@@ -37,6 +39,10 @@ function createInitialValues(isRecurring: boolean, timezone: string): NewTaskVal
     isRecurring,
     ...createInitialTiming(timezone),
   };
+}
+
+function toFormValues({ assigneeId, ...content }: CreateTaskInput): Partial<NewTaskValues> {
+  return { ...content, audience: { type: 'members', memberIds: [assigneeId] } };
 }
 
 /** Says why `values` cannot be saved offline, or returns null if they can be queued. */
@@ -61,10 +67,18 @@ function SaveBar({ form }: { form: InputForm<NewTaskValues> }): ReactNode {
 }
 
 export function NewTaskScreen({ isInitiallyRecurring = false }: { isInitiallyRecurring?: boolean }): ReactNode {
+  const client = useSyncClient();
+  const refusedTask = useRefusedTask(useLocalSearchParams<{ refusedId?: string }>().refusedId);
   const form = useInputForm({
-    initialValues: createInitialValues(isInitiallyRecurring, useOrganisation().timezone),
+    initialValues: {
+      ...createInitialValues(isInitiallyRecurring, useOrganisation().timezone),
+      ...(refusedTask && toFormValues(refusedTask.input)),
+    },
     onSubmit: useSaveNewTask(),
-    onSuccess: (href) => router.replace(href),
+    onSuccess: (href) => {
+      if (refusedTask) client.discardEntry(refusedTask.entryId);
+      router.replace(href);
+    },
   });
   const { isRecurring } = form.values;
   return (

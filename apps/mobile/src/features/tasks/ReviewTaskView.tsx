@@ -3,12 +3,14 @@ import type { Task } from '@trm/domain/tasks/schemas';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { RadioField } from '../../ui/choices';
+import { GuardedActionBar } from '../../ui/GuardedActionBar';
 import { FormError, SubmitButton, useAction } from '../../ui/input-form';
-import { ActionBar, Section } from '../../ui/Screen';
+import { Section } from '../../ui/Screen';
 import { ResponseView } from '../forms/ResponseView';
 import { CommentDialog } from '../history/CommentDialog';
 import { useActor } from '../sync/records';
 import { TaskLayout, type TaskViewProps } from './TaskLayout';
+import { UnsentDraft } from './UnsentDraft';
 import { useTaskDispatch } from './use-task-dispatch';
 
 const EMPTY_RESPONSE = { values: {}, notes: {}, flaggedFieldIds: [] };
@@ -33,7 +35,7 @@ function ReviewActionBar({ task }: { task: Task }): ReactNode {
   const [isReturning, setIsReturning] = useState(false);
   const acceptAction = useAction(() => dispatchAction(task, { type: 'accept', attempt }));
   return (
-    <ActionBar notice={<FormError form={acceptAction} />}>
+    <GuardedActionBar notice={<FormError form={acceptAction} />}>
       <Button label="Return" onPress={() => setIsReturning(true)} />
       <SubmitButton form={acceptAction} label="Accept" />
       {isReturning && (
@@ -45,7 +47,7 @@ function ReviewActionBar({ task }: { task: Task }): ReactNode {
           onClose={() => setIsReturning(false)}
         />
       )}
-    </ActionBar>
+    </GuardedActionBar>
   );
 }
 
@@ -55,6 +57,7 @@ export function ReviewTaskView({ task, form, onBack }: TaskViewProps): ReactNode
   return (
     <TaskLayout task={task} onBack={onBack} footer={canReview && <ReviewActionBar key={task.attempt} task={task} />}>
       {form.fields.length > 0 && <Attempts key={task.attempt} task={task} form={form} />}
+      {task.status === 'cancelled' && <UnsentDraft task={task} />}
     </TaskLayout>
   );
 }

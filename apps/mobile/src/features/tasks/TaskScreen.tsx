@@ -1,7 +1,9 @@
 import { canPerformTaskAction } from '@trm/domain/tasks/permissions';
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { TaskSummary } from '@trm/domain/tasks/schemas';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '../../ui/Button';
 import { layoutStyles } from '../../ui/layout';
 import { goBack, Screen } from '../../ui/Screen';
 import { ErrorState, LoadingState } from '../../ui/states';
@@ -11,9 +13,38 @@ import { useActor } from '../sync/records';
 import { useLoadedRecord } from '../sync/server-data';
 import { CompleteTaskView } from './CompleteTaskView';
 import { ReviewTaskView } from './ReviewTaskView';
+import { UnsentDraft } from './UnsentDraft';
+import { useRefusedTask } from './use-refused-task';
 
 export function getTaskHref(taskId: string): string {
   return `/tasks/${taskId}`;
+}
+
+interface MissingTaskProps {
+  taskId: string;
+  /** The task as it was shown before it left the cache, as on reassignment. */
+  lastShownTask: TaskSummary | undefined;
+  error: Error | null;
+  retry: () => void;
+}
+
+function MissingTask({ taskId, lastShownTask, error, retry }: MissingTaskProps): ReactNode {
+  if (useRefusedTask(taskId)) {
+    return (
+      <Button
+        variant="primary"
+        label="Edit and save again"
+        onPress={() => router.push(`/tasks/new?refusedId=${taskId}`)}
+      />
+    );
+  }
+  if (!error) return <LoadingState />;
+  return (
+    <>
+      <ErrorState error={error} onRetry={retry} />
+      {lastShownTask && <UnsentDraft task={lastShownTask} />}
+    </>
+  );
 }
 
 export function TaskDetail({ taskId, onBack }: { taskId: string; onBack: (() => void) | null }): ReactNode {
@@ -22,6 +53,8 @@ export function TaskDetail({ taskId, onBack }: { taskId: string; onBack: (() => 
   const loadedForm = usePinnedForm(loadedTask.record);
   const task = loadedTask.record;
   const form = loadedForm.record;
+  const [lastShownTask, setLastShownTask] = useState(task);
+  if (task && task !== lastShownTask) setLastShownTask(task);
 
   if (!task || !form) {
     const { error, retry } = task ? loadedForm : loadedTask;
@@ -30,7 +63,7 @@ export function TaskDetail({ taskId, onBack }: { taskId: string; onBack: (() => 
         <RefusalBanner recordId={taskId} />
         <RefusedAnswers
           recordId={taskId}
-          fallback={error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}
+          fallback={<MissingTask taskId={taskId} lastShownTask={lastShownTask} error={error} retry={retry} />}
         />
       </Screen>
     );

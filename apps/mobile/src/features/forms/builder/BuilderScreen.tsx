@@ -1,10 +1,18 @@
 import { parseInput } from '@trm/domain/errors';
-import { templateInputSchema, templateSchema, type Template, type TemplateInput } from '@trm/domain/forms/schemas';
+import { canEditTemplate } from '@trm/domain/forms/permissions';
+import {
+  reviseTemplateSchema,
+  templateInputSchema,
+  templateSchema,
+  type Template,
+  type TemplateInput,
+} from '@trm/domain/forms/schemas';
 import { STARTER_TEMPLATES } from '@trm/domain/forms/starters';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Banner } from '../../../ui/Banner';
 import { useBreakpoint } from '../../../ui/breakpoints';
 import { Button } from '../../../ui/Button';
 import { DiscardGuard } from '../../../ui/DiscardGuard';
@@ -17,7 +25,7 @@ import { useAppTheme } from '../../../ui/theme';
 import { openTemplateResults } from '../../results/navigation';
 import { NotFoundScreen } from '../../shell/NotFoundScreen';
 import { OnlineActionBar } from '../../sync/OnlineActionBar';
-import { useRecord } from '../../sync/records';
+import { useActor, useRecord, useTable } from '../../sync/records';
 import { useOnlineWrite } from '../../sync/server-data';
 import { ArchiveButton } from './ArchiveButton';
 import { toFieldDraft, toFormField, type FieldDraft } from './field-drafts';
@@ -33,13 +41,16 @@ function Builder({ template }: { template: Template | undefined }): ReactNode {
   const writeOnline = useOnlineWrite();
   const isSplit = useBreakpoint('split');
   const [isPreviewing, setIsPreviewing] = useState(false);
+  const [baseVersion, setBaseVersion] = useState(template?.version);
+  const actor = useActor();
+  const requestTypes = [...useTable('requestType').values()];
   const form = useInputForm({
     initialValues: toFormValues(template ?? { name: '', fields: [] }),
     onSubmit: ({ name, fields }, idempotencyKey) =>
       writeOnline({
         method: template ? 'PUT' : 'POST',
         path: template ? `/templates/${template.id}` : '/templates',
-        body: parseInput(templateInputSchema, { name, fields: fields.map(toFormField) }),
+        body: parseInput(reviseTemplateSchema, { name, fields: fields.map(toFormField), baseVersion }),
         idempotencyKey,
         schema: templateSchema,
       }),
@@ -66,6 +77,16 @@ function Builder({ template }: { template: Template | undefined }): ReactNode {
             </OnlineActionBar>
           }
         >
+          {template && !canEditTemplate(actor, template.id, requestTypes) && (
+            <Banner tone="warning" message="A request type uses this form, so only an admin can save changes to it." />
+          )}
+          {template && template.version !== baseVersion && form.error && (
+            <Banner
+              tone="warning"
+              message={`Somebody else has saved version ${template.version}. Go back to see it, or keep yours and save again to replace it.`}
+              action={{ label: 'Keep mine', onPress: () => setBaseVersion(template.version) }}
+            />
+          )}
           <TextField
             {...form.bindField('name')}
             label="Template name"

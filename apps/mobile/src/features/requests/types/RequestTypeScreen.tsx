@@ -2,6 +2,7 @@ import { parseInput } from '@trm/domain/errors';
 import {
   createRequestTypeSchema,
   requestTypeSchema,
+  updateRequestTypeSchema,
   type CreateRequestTypeInput,
   type RequestType,
 } from '@trm/domain/requests/request-types';
@@ -69,11 +70,13 @@ function RequestTypeForm({ requestType }: { requestType: RequestType | undefined
   const writeOnline = useOnlineWrite();
   const form = useInputForm<CreateRequestTypeInput, RequestType>({
     initialValues: requestType ?? NEW_TYPE_VALUES,
-    onSubmit: (values, idempotencyKey) =>
+    onSubmit: (values, idempotencyKey, changedValues) =>
       writeOnline({
         method: requestType ? 'PATCH' : 'POST',
         path: requestType ? `/requestTypes/${requestType.id}` : '/requestTypes',
-        body: parseInput(createRequestTypeSchema, values),
+        body: requestType
+          ? parseInput(updateRequestTypeSchema, changedValues)
+          : parseInput(createRequestTypeSchema, values),
         schema: requestTypeSchema,
         idempotencyKey,
       }),

@@ -7,6 +7,7 @@ import { Button } from '../../../../ui/Button';
 import { FormError, useAction } from '../../../../ui/input-form';
 import { ActionBar } from '../../../../ui/Screen';
 import { ErrorState, LoadingState } from '../../../../ui/states';
+import { useDoubleTapGuard } from '../../../../ui/use-double-tap-guard';
 import { useIsOffline } from '../../../sync/client';
 import { NeedsConnectionBanner } from '../../../sync/OnlineActionBar';
 import { StepScreen } from '../StepScreen';
@@ -16,7 +17,6 @@ import { useImportRequests } from './import-requests';
 import { listPreviewRows } from './preview-rows';
 import { PreviewTable } from './PreviewTable';
 import { SaveMappingButton } from './SaveMappingButton';
-import { useDoubleTapGuard } from './use-double-tap-guard';
 
 interface PreviewStepProps {
   fileName: string;
