@@ -69,6 +69,7 @@ function TypedInput({ entry: { field, input }, error, onChange }: AnswerInputPro
     .with('photo', () => (
       <PhotoField
         {...frameProps}
+        fieldId={field.id}
         paths={toList(input)}
         onChange={(update) => onChange((entry) => ({ ...entry, input: update(toList(entry.input)) }))}
       />

@@ -6,6 +6,7 @@ import { useAtomValue } from 'jotai';
 import { memo, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { useScrollToFirstError } from '../../ui/field-errors';
 import { Column } from '../../ui/layout';
+import { DraftIdContext } from '../photos/camera-recovery';
 import { pendingCapturesAtom } from '../photos/pending-captures';
 import { AnswerInput } from './AnswerInput';
 import { createEntries, getAnswer, toDraft, toSubmission, type FormEntry, type Submission } from './form-entries';
@@ -21,6 +22,7 @@ export interface ResponseFormProps {
   ref?: Ref<ResponseFormHandle>;
   /** Read once. Give the form a new `key` to show other fields. */
   fields: readonly FormField[];
+  draftId?: string;
   initialDraft?: Draft;
   onDraftChange?: (draft: Draft) => void;
 }
@@ -47,7 +49,7 @@ const EntryInput = memo(function EntryInput({ entry, error, onEntriesChange }: E
 });
 
 /** The editable form of a task or a request, and the builder's preview. */
-export function ResponseForm({ ref, fields, initialDraft, onDraftChange }: ResponseFormProps): ReactNode {
+export function ResponseForm({ ref, fields, draftId, initialDraft, onDraftChange }: ResponseFormProps): ReactNode {
   const pendingCaptures = useAtomValue(pendingCapturesAtom);
   const [defaultValues] = useState(() => ({ entries: createEntries(fields, initialDraft) }));
   const [blockedCount, setBlockedCount] = useState(0);
@@ -77,15 +79,17 @@ export function ResponseForm({ ref, fields, initialDraft, onDraftChange }: Respo
   }));
 
   return (
-    <Column gap="xl">
-      {renderedEntries.map((entry) => (
-        <EntryInput
-          key={entry.field.id}
-          entry={entry}
-          error={errors?.get(entry.field.id)}
-          onEntriesChange={handleChange}
-        />
-      ))}
-    </Column>
+    <DraftIdContext value={draftId ?? null}>
+      <Column gap="xl">
+        {renderedEntries.map((entry) => (
+          <EntryInput
+            key={entry.field.id}
+            entry={entry}
+            error={errors?.get(entry.field.id)}
+            onEntriesChange={handleChange}
+          />
+        ))}
+      </Column>
+    </DraftIdContext>
   );
 }

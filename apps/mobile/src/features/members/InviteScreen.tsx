@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { parseInput, ProblemError, ValidationError } from '@trm/domain/errors';
 import { parseAddressList } from '@trm/domain/members/address-list';
 import { createInviteSchema, inviteSchema, type Role } from '@trm/domain/members/schemas';
@@ -9,8 +10,9 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { goBack, Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/toast';
+import { useSyncClient } from '../sync/client';
 import { OnlineActionBar } from '../sync/OnlineActionBar';
-import { useOnlineWrite } from '../sync/server-data';
+import { SERVER_DATA_KEY } from '../sync/server-data';
 import { RolesField } from './RolesField';
 
 const INITIAL_VALUES: { addresses: string; roles: Role[] } = { addresses: '', roles: ['assignee'] };
@@ -24,7 +26,8 @@ function parseAddresses(text: string): string[] {
 }
 
 export function InviteScreen(): ReactNode {
-  const writeOnline = useOnlineWrite();
+  const { api } = useSyncClient();
+  const queryClient = useQueryClient();
   const showToast = useShowToast();
   const [progress, setProgress] = useState(0);
 
@@ -37,7 +40,7 @@ export function InviteScreen(): ReactNode {
         setProgress(index / addresses.length);
         const body = parseInput(createInviteSchema, { email, roles: values.roles });
         try {
-          await writeOnline({
+          await api.request({
             method: 'POST',
             path: '/invites',
             body,
@@ -50,6 +53,8 @@ export function InviteScreen(): ReactNode {
           memberCount++;
         }
       }
+      // Once for the whole list: a refetch for each address would use up the member's rate limit.
+      void queryClient.invalidateQueries({ queryKey: [SERVER_DATA_KEY] });
       const summary = `${formatCount(addresses.length - memberCount, 'invite')} sent`;
       return memberCount === 0 ? summary : `${summary}, ${formatCount(memberCount, 'existing member')} skipped`;
     },

@@ -48,7 +48,14 @@ async function startDevice(notifier = createRecordingNotifier()) {
 
 function syncNotifications(store, notifications) {
   const items = notifications.map((record) => ({ kind: 'notification', id: record.id, record }));
-  const changePage = { items, fromCursor: 'cursor', nextCursor: 'cursor', version: 2, hasMore: false, retainedSince: '2020-01-01T00:00:00.000Z' };
+  const changePage = {
+    items,
+    fromCursor: 'cursor',
+    nextCursor: 'cursor',
+    version: 2,
+    hasMore: false,
+    retainedSince: '2020-01-01T00:00:00.000Z',
+  };
   jest.mocked(fetch).mockResolvedValueOnce({ ok: true, status: 200, json: async () => changePage });
   return act(() => store.get(syncClientAtom).pullNow());
 }

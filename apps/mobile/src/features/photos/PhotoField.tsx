@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { formatFilePath } from '@trm/domain/files/paths';
 import { MAX_PHOTOS_PER_FIELD } from '@trm/domain/forms/schemas';
+import { noop } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
@@ -15,6 +16,7 @@ import { Column, layoutStyles, Row } from '../../ui/layout';
 import { useSyncClient } from '../sync/client';
 import { useActor } from '../sync/records';
 import { AttachedPhoto } from './AttachedPhoto';
+import { useCameraRecovery } from './camera-recovery';
 import { PhotoAccessDeniedError, pickPhotos, shrinkPhoto, type PhotoSource } from './capture';
 import { pendingCapturesAtom } from './pending-captures';
 
@@ -39,12 +41,13 @@ function CaptureError({ error }: { error: Error }): ReactNode {
 }
 
 interface PhotoFieldProps extends FieldFrameProps {
+  fieldId: string;
   paths: string[];
   /** Takes an updater, because photos arrive asynchronously while the field may change. */
   onChange: (update: (paths: string[]) => string[]) => void;
 }
 
-export function PhotoField({ paths, onChange, ...frameProps }: PhotoFieldProps): ReactNode {
+export function PhotoField({ fieldId, paths, onChange, ...frameProps }: PhotoFieldProps): ReactNode {
   const { photoStore } = useServices();
   const { orgId } = useActor();
   const client = useSyncClient();
@@ -65,6 +68,14 @@ export function PhotoField({ paths, onChange, ...frameProps }: PhotoFieldProps):
   const capture = useMutation({
     mutationFn: (source: PhotoSource) => pendingCaptures.trackCapture(addPhotos(source)),
   });
+  const runWithRecovery = useCameraRecovery(fieldId, () => capture.mutate('interrupted-camera'));
+
+  function startCapture(source: PhotoSource): void {
+    // A failure shows through `capture.error`.
+    if (source === 'camera' && Platform.OS === 'android')
+      runWithRecovery(() => capture.mutateAsync(source)).catch(noop);
+    else capture.mutate(source);
+  }
 
   return (
     <FieldFrame
@@ -92,7 +103,7 @@ export function PhotoField({ paths, onChange, ...frameProps }: PhotoFieldProps):
               icon={icon}
               disabled={remainingCount <= 0}
               loading={capture.isPending && capture.variables === source}
-              onPress={() => capture.mutate(source)}
+              onPress={() => startCapture(source)}
             />
           ))}
         </Row>

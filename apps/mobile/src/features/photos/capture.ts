@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -9,7 +10,8 @@ import {
 const MAX_EDGE_PIXELS = 1600;
 const JPEG_QUALITY = 0.75;
 
-export type PhotoSource = 'camera' | 'library';
+/** `interrupted-camera` is a photo that was taken while Android destroyed the app. */
+export type PhotoSource = 'camera' | 'library' | 'interrupted-camera';
 
 export class PhotoAccessDeniedError extends Error {
   constructor() {
@@ -19,6 +21,10 @@ export class PhotoAccessDeniedError extends Error {
 
 /** Returns the photos that the person took or chose, at most `maxCount`. Cancelling gives none. */
 export async function pickPhotos(source: PhotoSource, maxCount: number): Promise<ImagePickerAsset[]> {
+  if (source === 'interrupted-camera') {
+    const result = await getPendingResultAsync();
+    return result && 'assets' in result ? (result.assets ?? []) : [];
+  }
   if (source === 'library') {
     // The system's picker needs no permission: it hands over only what was chosen.
     const { assets } = await launchImageLibraryAsync({

@@ -64,6 +64,7 @@ export function CompleteTaskView({ task, form: { name, fields }, onBack }: TaskV
             key={revision}
             ref={formRef}
             fields={fields}
+            draftId={draftId}
             initialDraft={initialDraft}
             onDraftChange={saveDraft}
           />

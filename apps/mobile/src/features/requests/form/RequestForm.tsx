@@ -93,6 +93,7 @@ export function RequestForm(props: RequestFormProps): ReactNode {
         key={draft.answersRevision}
         ref={formRef}
         fields={fields}
+        draftId={props.draftId}
         initialDraft={draft.initialAnswers}
         onDraftChange={draft.saveAnswers}
       />
