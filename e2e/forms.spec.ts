@@ -72,12 +72,13 @@ test('fields are reordered by button and by drag', async ({ shop, openApp }) => 
 
   await expect.poll(async () => (await getHandleTop('A')) - (await getHandleTop('B'))).toBeGreaterThan(60);
   const { x, y } = await getHandle('C').boundingBox();
-  await getHandle('B').hover();
-  await page.mouse.down();
+  // The list ignores a drag while it is still animating, so the whole gesture is retried.
   await expect(async () => {
-    await page.mouse.move(x + 20, y, { steps: 5 });
-    await page.mouse.move(x + 20, y + 50, { steps: 5 });
-    expect(await getHandleTop('C')).toBeLessThan(y - 60);
+    await page.mouse.up();
+    await getHandle('B').hover();
+    await page.mouse.down();
+    await page.mouse.move(x + 20, y + 50, { steps: 20 });
+    await expect.poll(() => getHandleTop('C'), { timeout: 3000 }).toBeLessThan(y - 60);
   }).toPass();
   await page.mouse.up();
   await expect(previewLabels).toHaveText(['A', 'C', 'B']);

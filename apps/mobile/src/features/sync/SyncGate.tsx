@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
+import { UnreachableError } from '@trm/sync/api-client';
 import { throttle } from 'es-toolkit';
 import { atom, useAtomValue, useSetAtom, useStore } from 'jotai';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
@@ -24,12 +25,15 @@ function useRunSyncClient(): void {
     // Stopped without waiting for a render, so that no response refills the cache after sign-out has cleared it.
     const unsubscribeFromSession = store.sub(sessionAtom, () => client.stop());
     const unsubscribeFromNetwork = NetInfo.addEventListener(() => void client.syncNow());
+    // In a browser, NetInfo does not always follow the online and offline events.
+    const unsubscribeFromBrowser = onlineManager.subscribe(() => void client.syncNow());
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') void client.syncNow();
     });
     return () => {
       unsubscribeFromSession();
       unsubscribeFromNetwork();
+      unsubscribeFromBrowser();
       appStateSubscription.remove();
       client.stop();
     };
@@ -61,6 +65,7 @@ function SessionSyncGate({ children }: PropsWithChildren): ReactNode {
   const signOut = useSetAtom(signOutAtom);
   useRunSyncClient();
   useRefreshServerData();
+  useCheckConnectionOnFailure();
 
   useEffect(() => {
     if (connection === 'unauthenticated') expireSession();
@@ -74,6 +79,20 @@ function SessionSyncGate({ children }: PropsWithChildren): ReactNode {
       <Button variant="primary" label="Retry" onPress={() => void client.syncNow()} />
       <Button variant="text" label="Sign out" onPress={signOut} />
     </WelcomeLayout>
+  );
+}
+
+/** A query that cannot reach the server makes the sync client check, so that the app turns to its saved data. */
+function useCheckConnectionOnFailure(): void {
+  const client = useSyncClient();
+  const queryClient = useQueryClient();
+  useEffect(
+    () =>
+      queryClient.getQueryCache().subscribe((event) => {
+        const hasJustFailed = event.type === 'updated' && event.action.type === 'error';
+        if (hasJustFailed && event.query.state.error instanceof UnreachableError) void client.pullNow();
+      }),
+    [client, queryClient],
   );
 }
 

@@ -44,6 +44,8 @@ export function FieldList({ drafts, errors, onChange }: FieldListProps): ReactNo
         customHandle
         rowGap={SPACE.sm}
         dragActivationDelay={0}
+        // By default, a drag that has moved 5 dp before its activation timer fires is abandoned.
+        dragActivationFailOffset={Infinity}
         activeItemScale={1.02}
         overDrag="vertical"
         itemEntering={null}
