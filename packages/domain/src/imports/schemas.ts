@@ -113,7 +113,6 @@ export type Duplicates = z.infer<typeof duplicatesSchema>;
 const importPreviewSchema = importPlanSchema.extend({
   duplicates: duplicatesSchema.nullable(),
 });
-export type ImportPreview = z.infer<typeof importPreviewSchema>;
 
 export const previewResponseSchema = z.union([importPreviewSchema, dateOrderQuestionSchema]);
 export type PreviewResponse = z.infer<typeof previewResponseSchema>;
