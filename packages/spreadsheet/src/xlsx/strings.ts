@@ -2,6 +2,7 @@ import type { Archive } from './archive';
 import { parseXmlPart } from './xml';
 
 const ESCAPED_CHARACTER = /_x([0-9A-Fa-f]{4})_/g;
+const ESCAPE_LENGTH = '_x0000_'.length;
 
 /** Joins the text of `<t>` and `<v>` elements, which covers rich text, and leaves out phonetic runs. */
 export class TextCollector {
@@ -29,7 +30,7 @@ export class TextCollector {
   takeText(): string {
     const { text } = this;
     this.text = '';
-    if (!text.includes('_x')) return text;
+    if (text.length < ESCAPE_LENGTH || !text.includes('_x')) return text;
     return text.replace(ESCAPED_CHARACTER, (_match, hex: string) => String.fromCharCode(parseInt(hex, 16)));
   }
 }

@@ -20,6 +20,7 @@ test.each([
   ['<c><v>0.30000000000000004</v></c>', '0.3'],
   ['<c><v>1E-7</v></c>', '0.0000001'],
   ['<c t="d"><v>2031-03-04T09:30:00.000Z</v></c>', '2031-03-04T09:30:00'],
+  ['<c><v>12 kg</v></c>', '12 kg'],
   ['<c t="b"><v>0</v></c>', 'FALSE'],
   ['<c t="e"><v>#N/A</v></c>', '#N/A'],
 ])('%s reads as %j', async (cellXml, expectedText) => {
@@ -33,6 +34,12 @@ test.each([
   ['47911', { formatCode: 'dd/mm/yyyy' }, '2031-03-04'],
   ['46449', { formatCode: 'dd/mm/yyyy', date1904: '1' }, '2031-03-04'],
   ['47911.4791666666', { formatCode: 'm/d/yy h:mm' }, '2031-03-04T11:30:00'],
+  ['47911.9999999', { formatCode: 'm/d/yy h:mm' }, '2031-03-05'],
+  ['59', { formatCode: 'dd/mm/yyyy' }, '1900-02-28'],
+  ['2958465', { formatCode: 'dd/mm/yyyy' }, '9999-12-31'],
+  ['2958466', { formatCode: 'dd/mm/yyyy' }, '2958466'],
+  ['-1', { formatCode: 'dd/mm/yyyy' }, '-1'],
+  ['soon', { formatCode: 'dd/mm/yyyy' }, 'soon'],
   ['0.75', { formatCode: 'h:mm' }, '18:00:00'],
   ['2001234567893', { formatCode: 'dd/mm/yyyy' }, '2001234567893'],
 ])('the number %s with %j reads as %s', async (literal, options, expectedText) => {

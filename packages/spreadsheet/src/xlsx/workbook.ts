@@ -1,6 +1,7 @@
 import { SpreadsheetError, toSpreadsheetError } from '../errors';
 import type { Sheet } from '../types';
 import { Archive } from './archive';
+import { SerialDateConverter } from './dates';
 import { readRelationships, type Relationship } from './relationships';
 import { readSharedStrings } from './strings';
 import { readStyles } from './styles';
@@ -45,7 +46,7 @@ async function readSheets(archive: Archive, maxRowCount: number): Promise<Sheet[
   const context = {
     sharedStrings: stringsPath ? await readSharedStrings(archive, stringsPath) : [],
     styles: stylesPath ? await readStyles(archive, stylesPath) : [],
-    uses1904Dates,
+    dateConverter: new SerialDateConverter(uses1904Dates),
   };
 
   const sheets: Sheet[] = [];
