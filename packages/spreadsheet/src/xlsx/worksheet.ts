@@ -1,8 +1,9 @@
 import type { SheetRow } from '../types';
 import type { Archive } from './archive';
 import { convertCell, type WorkbookContext } from './cells';
+import { parseIndex } from './numbers';
 import { TextCollector } from './strings';
-import { parseXmlPart, type Attributes } from './xml';
+import { parseXmlPart, type Attributes, type XmlHandler } from './xml';
 
 // The size of a sheet in Excel.
 const MAX_ROW = 1_048_576;
@@ -10,24 +11,75 @@ const MAX_COLUMN = 16_384;
 const LETTER_COUNT = 26;
 const LETTER_A_CODE = 65;
 
-interface Position {
-  row: number;
-  column: number;
-}
-
-/** Parses a reference such as `AB12`. Both numbers count from 1. */
-function parseReference(reference: string): Position {
-  let column = 0;
-  let index = 0;
-  for (; reference.charCodeAt(index) >= LETTER_A_CODE; index++) {
-    column = column * LETTER_COUNT + reference.charCodeAt(index) - LETTER_A_CODE + 1;
-  }
-  return { row: Number(reference.slice(index)), column };
-}
-
-function assertInSheet({ row, column }: Position): void {
+function assertInSheet(row: number, column: number): void {
   const isInSheet = Number.isInteger(row) && row >= 1 && row <= MAX_ROW && column >= 1 && column <= MAX_COLUMN;
   if (!isInSheet) throw new Error(`Cell at row ${row}, column ${column} is outside the sheet`);
+}
+
+/** Collects the cells that are not empty. A row or cell without a reference follows the previous one. */
+class WorksheetHandler implements XmlHandler {
+  readonly rowsByNumber = new Map<number, SheetRow>();
+  private readonly collector = new TextCollector();
+  // Both count from 1.
+  private row = 0;
+  private column = 0;
+  private cellAttributes: Attributes = {};
+  private latestRow: SheetRow | undefined;
+
+  constructor(
+    private readonly context: WorkbookContext,
+    private readonly maxRowCount: number,
+  ) {}
+
+  onOpen(name: string, attributes: Attributes): void {
+    if (name === 'c') {
+      const reference = attributes.r;
+      if (reference) this.moveToReference(reference);
+      else this.column++;
+      this.cellAttributes = attributes;
+    } else if (name === 'row') {
+      this.row = attributes.r ? parseIndex(attributes.r) : this.row + 1;
+      this.column = 0;
+    } else {
+      this.collector.openElement(name);
+    }
+  }
+
+  onText(text: string): void {
+    this.collector.addText(text);
+  }
+
+  onClose(name: string): void {
+    if (name === 'c') this.storeCell();
+    else this.collector.closeElement(name);
+  }
+
+  isDone(): boolean {
+    return this.rowsByNumber.size > this.maxRowCount;
+  }
+
+  /** `reference` is a column's letters and a row number, such as `AB12`. */
+  private moveToReference(reference: string): void {
+    let column = 0;
+    let index = 0;
+    for (; reference.charCodeAt(index) >= LETTER_A_CODE; index++) {
+      column = column * LETTER_COUNT + reference.charCodeAt(index) - LETTER_A_CODE + 1;
+    }
+    this.column = column;
+    this.row = parseIndex(reference, index);
+  }
+
+  private storeCell(): void {
+    const cell = convertCell(this.collector.takeText(), this.cellAttributes, this.context);
+    if (cell === '') return;
+    const { row, column } = this;
+    assertInSheet(row, column);
+    if (this.latestRow?.row !== row) {
+      this.latestRow = this.rowsByNumber.get(row) ?? { row, cells: [] };
+      this.rowsByNumber.set(row, this.latestRow);
+    }
+    this.latestRow.cells[column - 1] = cell;
+  }
 }
 
 /** Reads up to `maxRowCount` rows. `<dimension>` is ignored, because writers often get it wrong. */
@@ -37,38 +89,7 @@ export async function readWorksheet(
   context: WorkbookContext,
   maxRowCount: number,
 ): Promise<SheetRow[]> {
-  const cellsByRow = new Map<number, SheetRow['cells']>();
-  const collector = new TextCollector();
-  let position: Position = { row: 0, column: 0 };
-  let cellAttributes: Attributes = {};
-
-  function storeCell(): void {
-    const cell = convertCell(collector.takeText(), cellAttributes, context);
-    if (cell === '') return;
-    assertInSheet(position);
-    const cells = cellsByRow.get(position.row) ?? [];
-    if (cells.length === 0) cellsByRow.set(position.row, cells);
-    cells[position.column - 1] = cell;
-  }
-
-  await parseXmlPart(archive, path, {
-    // A row or cell without a reference follows the previous one.
-    onOpen: (name, attributes) => {
-      if (name === 'c') {
-        position = attributes.r ? parseReference(attributes.r) : { row: position.row, column: position.column + 1 };
-        cellAttributes = attributes;
-      } else if (name === 'row') {
-        position = { row: attributes.r ? Number(attributes.r) : position.row + 1, column: 0 };
-      } else {
-        collector.openElement(name);
-      }
-    },
-    onText: (text) => collector.addText(text),
-    onClose: (name) => (name === 'c' ? storeCell() : collector.closeElement(name)),
-    isDone: () => cellsByRow.size > maxRowCount,
-  });
-
-  return Array.from(cellsByRow, ([row, cells]) => ({ row, cells }))
-    .sort((left, right) => left.row - right.row)
-    .slice(0, maxRowCount);
+  const handler = new WorksheetHandler(context, maxRowCount);
+  await parseXmlPart(archive, path, handler);
+  return [...handler.rowsByNumber.values()].sort((left, right) => left.row - right.row).slice(0, maxRowCount);
 }
