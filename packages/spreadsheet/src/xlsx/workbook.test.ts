@@ -102,6 +102,7 @@ test.each([
   ['an unclosed element', '<row><c><v>1</c></row>'],
   ['a missing shared string', '<row><c t="s"><v>7</v></c></row>'],
   ['a cell outside the sheet', '<row><c r="ZZZZZZ1"><v>1</v></c></row>'],
+  ['a column letter outside A to Z', '<row><c r="a1"><v>1</v></c></row>'],
   ['deep nesting', '<row>'.repeat(200) + '</row>'.repeat(200)],
 ])('a sheet with %s is refused as damaged', async (_trait, rowsXml) => {
   await expect(readRows(rowsXml)).rejects.toMatchObject({ code: 'damaged' });

@@ -11,6 +11,10 @@ const MAX_COLUMN = 16_384;
 const LETTER_COUNT = 26;
 const LETTER_A_CODE = 65;
 
+function isColumnLetter(code: number): boolean {
+  return code >= LETTER_A_CODE && code < LETTER_A_CODE + LETTER_COUNT;
+}
+
 function assertInSheet(row: number, column: number): void {
   const isInSheet = Number.isInteger(row) && row >= 1 && row <= MAX_ROW && column >= 1 && column <= MAX_COLUMN;
   if (!isInSheet) throw new Error(`Cell at row ${row}, column ${column} is outside the sheet`);
@@ -62,7 +66,7 @@ class WorksheetHandler implements XmlHandler {
   private moveToReference(reference: string): void {
     let column = 0;
     let index = 0;
-    for (; reference.charCodeAt(index) >= LETTER_A_CODE; index++) {
+    for (; isColumnLetter(reference.charCodeAt(index)); index++) {
       column = column * LETTER_COUNT + reference.charCodeAt(index) - LETTER_A_CODE + 1;
     }
     this.column = column;
