@@ -1,5 +1,7 @@
+import CRC32 from 'crc-32';
 import JSZip from 'jszip';
 import { SpreadsheetError, toSpreadsheetError } from '../errors';
+import { readStoredChecksums } from './checksums';
 
 export const MAX_INFLATED_BYTES = 100 * 1024 * 1024;
 
@@ -22,15 +24,16 @@ export class Archive {
   private inflatedByteCount = 0;
 
   private constructor(
-    private readonly bytes: Uint8Array,
     entries: JSZip.JSZipObject[],
+    private readonly storedChecksums: ReadonlySet<number>,
   ) {
     this.entriesByPath = new Map(entries.map((entry) => [normalisePath(entry.name), entry]));
-    this.unreadEntries = new Set(entries);
+    this.unreadEntries = new Set(entries.filter(({ dir }) => !dir));
   }
 
   static async open(bytes: Uint8Array): Promise<Archive> {
-    return new Archive(bytes, Object.values((await JSZip.loadAsync(bytes)).files));
+    // JSZip's own `checkCRC32` would inflate every entry once more, and without a limit.
+    return new Archive(Object.values((await JSZip.loadAsync(bytes)).files), readStoredChecksums(bytes));
   }
 
   hasPart(path: string): boolean {
@@ -43,29 +46,34 @@ export class Archive {
     await this.inflateEntry(entry, onChunk);
   }
 
-  /** Rejects if an entry fails its CRC-32. A flipped bit can otherwise change a cell and leave valid XML. */
-  async verifyChecksums(): Promise<void> {
-    // JSZip's check inflates every entry without a limit, so the unread ones are measured first.
+  /** Applies the size limit and the checksum to the entries that `streamPart` has not read. */
+  async verifyUnreadEntries(): Promise<void> {
     for (const entry of this.unreadEntries) await this.inflateEntry(entry);
-    await JSZip.loadAsync(this.bytes, { checkCRC32: true });
   }
 
+  /** Rejects if the entry fails its CRC-32. A flipped bit can otherwise change a cell and leave valid XML. */
   private inflateEntry(entry: JSZip.JSZipObject, onChunk?: (chunk: Uint8Array) => void): Promise<void> {
     this.unreadEntries.delete(entry);
     return new Promise((resolve, reject) => {
       const stream = entry.internalStream('uint8array');
+      let checksum = 0;
       const handleChunk = (chunk: Uint8Array): void => {
         // JSZip calls this from a timer, where a thrown error would be uncaught.
         try {
           this.inflatedByteCount += chunk.length;
           if (this.inflatedByteCount > MAX_INFLATED_BYTES) throw new SpreadsheetError('inflates-too-large');
+          checksum = CRC32.buf(chunk, checksum);
           onChunk?.(chunk);
         } catch (error) {
           stream.pause();
           reject(toSpreadsheetError(error));
         }
       };
-      stream.on('data', handleChunk).on('error', reject).on('end', resolve).resume();
+      const handleEnd = (): void => {
+        if (this.storedChecksums.has(checksum)) resolve();
+        else reject(new Error(`Entry ${entry.name} fails its CRC-32`));
+      };
+      stream.on('data', handleChunk).on('error', reject).on('end', handleEnd).resume();
     });
   }
 }

@@ -112,3 +112,15 @@ test('a workbook that inflates past the limit is refused', async () => {
   const parts = { ...buildWorkbookParts('<row><c><v>1</v></c></row>'), 'large.bin': Buffer.alloc(MAX_INFLATED_BYTES) };
   await expect(readSheets(parts)).rejects.toMatchObject({ code: 'inflates-too-large' });
 });
+
+test.each([
+  ['a directory', 'other/'],
+  ['a later entry', 'second'],
+])('content hidden under the name of %s is never inflated', async (_kind, hidingName) => {
+  const zip = await writeZip({ hidden: 'x', second: 'y', ...buildWorkbookParts('<row><c><v>1</v></c></row>') });
+  const bytes = Buffer.from(zip.toString('latin1').replaceAll('hidden', hidingName), 'latin1');
+  // The content follows the name. An invalid first block makes any attempt to inflate it fail.
+  bytes[zip.indexOf('hidden') + hidingName.length] = 0xff;
+
+  expect(toTextRows((await readSpreadsheet(bytes)).sheets[0])).toEqual([{ row: 1, cells: ['1'] }]);
+});

@@ -64,7 +64,7 @@ export async function readWorkbook(bytes: Uint8Array, maxRowCount: number): Prom
   try {
     const archive = await Archive.open(bytes);
     const sheets = await readSheets(archive, maxRowCount);
-    await archive.verifyChecksums();
+    await archive.verifyUnreadEntries();
     return sheets;
   } catch (error) {
     throw toSpreadsheetError(error);
