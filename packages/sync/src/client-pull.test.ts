@@ -33,6 +33,16 @@ test('finished tasks and notifications leave the cache after 30 days', async ({
   expect([...oldTables.notification.keys()].filter((id) => tables.notification.has(id))).toEqual([]);
 });
 
+test('a failed pull keeps the identity of the shown tables', async ({ device, countTask }) => {
+  const client = await device.openOfflineClient();
+  submitAnswers(client, countTask, { count: 5 });
+  const { tables } = client.getState();
+
+  await client.syncNow();
+
+  expect(client.getState().tables).toBe(tables);
+});
+
 test('deactivation clears the cache and keeps unsent work', async ({ shop, ana, device, countTask }) => {
   const client = await device.openOfflineClient();
   submitAnswers(client, countTask, { count: 5 });

@@ -200,7 +200,7 @@ export class SyncClient {
       // The receipt is gone, so the database was restored to a time before this command.
       else this.retryEntry(entry.id);
     }
-    this.view.publishState();
+    if (sentEntries.length > 0) this.view.rebuildState();
     this.deleteUnusedWorkOnce();
     if (page.nextCursor !== startCursor) this.feed.sendSubscription();
     if (sentEntries.length === MAX_CONFIRMED_KEY_COUNT) void this.pullLoop.requestRun();
@@ -217,7 +217,7 @@ export class SyncClient {
     if (fromCursor === null) this.cache.replaceAll(items, position);
     else this.cache.applyChanges(items, position, retainedSince);
     this.view.connection = 'online';
-    this.view.rebuildState();
+    this.view.publishState();
   }
 
   private handleFrame(frame: ServerFrame): void {
@@ -240,7 +240,7 @@ export class SyncClient {
       else if (error.code === NOT_A_MEMBER_CODE) view.connection = 'not-a-member';
 
       if (view.connection === 'not-a-member') this.cache.clear();
-      view.rebuildState();
+      view.publishState();
       return false;
     }
   }

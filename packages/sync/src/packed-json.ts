@@ -21,9 +21,17 @@ function internText(indexesByText: Map<string, number>, text: string): number {
   return index;
 }
 
+/** Records share a few lists, so comparing their keys is faster than serialising them for a look-up. */
+function internKeyList(keyLists: string[][], keys: string[]): number {
+  const index = keyLists.findIndex(
+    (keyList) => keyList.length === keys.length && keyList.every((key, keyIndex) => key === keys[keyIndex]),
+  );
+  return index === -1 ? keyLists.push(keys) - 1 : index;
+}
+
 export function packJson(json: unknown): string {
   const stringIndexes = new Map<string, number>();
-  const keyListIndexes = new Map<string, number>();
+  const keyLists: string[][] = [];
 
   function packValue(value: unknown): PackedValue {
     if (typeof value === 'string') return internText(stringIndexes, value);
@@ -31,11 +39,10 @@ export function packJson(json: unknown): string {
     if (typeof value === 'boolean') return value;
     if (value === null || value === undefined) return null;
     if (Array.isArray(value)) return [ARRAY_TAG, ...value.map(packValue)];
-    return [internText(keyListIndexes, JSON.stringify(Object.keys(value))), ...Object.values(value).map(packValue)];
+    return [internKeyList(keyLists, Object.keys(value)), ...Object.values(value).map(packValue)];
   }
 
   const root = packValue(json);
-  const keyLists = Array.from(keyListIndexes.keys(), (keyList) => JSON.parse(keyList) as string[]);
   return JSON.stringify({ strings: [...stringIndexes.keys()], keyLists, root } satisfies PackedDocument);
 }
 

@@ -1,4 +1,5 @@
 import type { Change } from '@trm/domain/sync/changes';
+import type { RecordTables } from '@trm/domain/sync/records';
 import type { RecordCache } from './cache';
 import type { Connection, SyncState } from './client-types';
 import type { CommandQueue } from './queue';
@@ -11,7 +12,7 @@ export class SyncView {
 
   private readonly heldRecords = new Set<Change>();
   private readonly listeners = new Set<() => void>();
-  private replay: QueueReplay | undefined;
+  private lastReplay: { tables: RecordTables; version: number; replay: QueueReplay } | undefined;
   private state: SyncState | undefined;
   private isPublishScheduled = false;
 
@@ -33,8 +34,14 @@ export class SyncView {
     });
   }
 
+  /** Reused while the cache stays the same, so that an empty or failed pull gives screens no new tables to render. */
   getReplay(): QueueReplay {
-    return (this.replay ??= this.replayQueue());
+    const { tables, position } = this.cache;
+    const version = position?.version ?? 0;
+    if (this.lastReplay?.tables !== tables || this.lastReplay.version !== version) {
+      this.lastReplay = { tables, version, replay: this.replayQueue(tables, version) };
+    }
+    return this.lastReplay.replay;
   }
 
   subscribe(listener: () => void): () => void {
@@ -62,9 +69,9 @@ export class SyncView {
     this.publishState();
   }
 
-  /** Makes the next state replay the whole queue, after the cache changed or a command was rolled back. */
+  /** Makes the next state replay the whole queue, after a held record changed or a command was rolled back. */
   invalidateReplay(): void {
-    this.replay = undefined;
+    this.lastReplay = undefined;
   }
 
   rebuildState(): void {
@@ -88,12 +95,11 @@ export class SyncView {
     });
   }
 
-  private replayQueue(): QueueReplay {
-    const { tables, position } = this.cache;
+  private replayQueue(tables: RecordTables, version: number): QueueReplay {
     const uncachedRecords = [...this.heldRecords].filter(({ kind, id }) => !tables[kind].has(id));
     return new QueueReplay({
       confirmedTables: applyChanges(tables, uncachedRecords),
-      version: position?.version ?? 0,
+      version,
       entries: this.queue.listEntries(),
       memberId: this.memberId,
     });
