@@ -1,3 +1,4 @@
+import { createTextMatcher } from '../search';
 import type { TaskFilter, TaskSummary } from './schemas';
 import { isOverdue, isSubmitted } from './status';
 
@@ -30,7 +31,7 @@ function isWithinRange(instant: string, from = instant, to = instant): boolean {
 export function createTaskMatcher(filter: TaskFilter, now: string): (task: TaskSummary) => boolean {
   const { status, hasSite, overdue, timeliness, updatedBefore } = filter;
   const comparedFields = EQUALITY_FILTERS.filter((field) => filter[field] !== undefined);
-  const searchText = filter.search?.toLowerCase();
+  const matchesText = createTextMatcher(filter.search ?? '');
   return (task) =>
     (!status || status.includes(task.status)) &&
     comparedFields.every((field) => task[field] === filter[field]) &&
@@ -40,5 +41,5 @@ export function createTaskMatcher(filter: TaskFilter, now: string): (task: TaskS
     isWithinRange(task.dueAt, filter.dueFrom, filter.dueTo) &&
     isWithinRange(getCountedAt(task), filter.countedFrom, filter.countedTo) &&
     (!updatedBefore || task.updatedAt < updatedBefore) &&
-    (!searchText || [task.title, task.description].some((text) => text.toLowerCase().includes(searchText)));
+    (!filter.search || matchesText(task.title) || matchesText(task.description));
 }

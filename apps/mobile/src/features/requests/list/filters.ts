@@ -5,6 +5,7 @@ import {
   type RequestFilter,
   type RequestStatus,
 } from '@trm/domain/requests/schemas';
+import { createTextMatcher } from '@trm/domain/search';
 import type { RecordTables } from '@trm/domain/sync/records';
 import { formatRFC3339 } from 'date-fns/formatRFC3339';
 import { capitalize } from 'es-toolkit';
@@ -52,15 +53,15 @@ export function createRequestMatcher(
   filter: RequestFilter,
   tables: Pick<RecordTables, 'member' | 'requestType'>,
 ): (request: ApprovalRequest) => boolean {
-  const searchText = filter.search?.toLowerCase();
+  const matchesText = createTextMatcher(filter.search ?? '');
   const matchesSearch = ({ amount, typeId, requesterId, response }: ApprovalRequest): boolean =>
-    !searchText ||
+    !filter.search ||
     [
       amount,
       tables.requestType.get(typeId)?.name,
       tables.member.get(requesterId)?.name,
       ...Object.values(response.values),
-    ].some((value) => typeof value === 'string' && value.toLowerCase().includes(searchText));
+    ].some((value) => typeof value === 'string' && matchesText(value));
 
   return (request) =>
     (!filter.status || filter.status.includes(request.status)) &&
