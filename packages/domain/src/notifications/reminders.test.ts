@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildMember } from '../../test/builders';
 import { buildAssignedTask, MANAGER } from '../../test/notifications';
 import { addMilliseconds, HOUR_MS } from '../durations';
 import { applyTaskAction } from '../tasks/transitions';
-import { listReminders } from './reminders';
+import { listNextReminders, listReminders } from './reminders';
 
 const START = '2030-03-04T09:00:00.000Z';
 const ana = buildMember();
@@ -81,4 +82,27 @@ test('an import’s reminder keeps its id as its tasks are submitted', () => {
   const [first, second] = [ana, ana].map((assignee) => buildAssignedTask(assignee, START, { batchId }));
 
   expect(listReminders([submitTask(first), second])[0].id).toBe(listReminders([first, second])[0].id);
+});
+
+test('the next reminders are the earliest future ones of the full list', () => {
+  const batchId = randomUUID();
+  const taskArbitrary = fc
+    .record({
+      dueInHours: fc.integer({ min: 20, max: 35 }),
+      batchId: fc.constantFrom(null, batchId),
+      isSubmitted: fc.boolean(),
+    })
+    .map(({ isSubmitted, ...options }) => {
+      const task = buildAssignedTask(ana, START, options);
+      return isSubmitted ? submitTask(task) : task;
+    });
+  const now = getInstant(3);
+  const takeEarliest = (reminders) => sortBy(reminders, ['remindAt', 'id']).slice(0, 3);
+
+  fc.assert(
+    fc.property(fc.array(taskArbitrary, { minLength: 10, maxLength: 30 }), (tasks) => {
+      const futureReminders = listReminders(tasks).filter(({ remindAt }) => remindAt > now);
+      expect(takeEarliest(listNextReminders(tasks, now, 3))).toEqual(takeEarliest(futureReminders));
+    }),
+  );
 });

@@ -1,5 +1,7 @@
+import { takeWhile } from 'es-toolkit';
 import { addMilliseconds, DAY_MS } from '../durations';
 import type { StatusEvent } from '../history/events';
+import { compareByDueTime } from '../tasks/ordering';
 import type { Task } from '../tasks/schemas';
 import { isActive } from '../tasks/status';
 import type { NotificationMessage } from './schemas';
@@ -68,4 +70,16 @@ export function listReminders(tasks: readonly RemindableTask[]): Reminder[] {
     const message = buildReminderMessage(group);
     return { id: getReminderId(message.data), memberId: task.assigneeId, remindAt: getReminderTime(task), message };
   });
+}
+
+/** Lists the first `minCount` reminders after `now`, and any others at the same times, without building the rest. */
+export function listNextReminders(tasks: readonly RemindableTask[], now: string, minCount: number): Reminder[] {
+  const dueAfter = addMilliseconds(now, REMINDER_LEAD_TIME_MS);
+  const laterTasks = tasks.filter(({ dueAt }) => dueAt > dueAfter).sort(compareByDueTime);
+  const dueTimes = new Set<string>();
+  const nextTasks = takeWhile(laterTasks, (task) => {
+    if (needsReminder(task)) dueTimes.add(task.dueAt);
+    return dueTimes.size <= minCount;
+  });
+  return listReminders(nextTasks);
 }

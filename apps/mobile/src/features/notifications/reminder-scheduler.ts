@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { Notifier } from './notifier';
 
 // iOS keeps only this many pending local notifications.
-const MAX_PENDING_COUNT = 64;
+export const MAX_PENDING_COUNT = 64;
 
 const storedReminderSchema = z.object({
   id: z.string(),
@@ -17,6 +17,11 @@ const storedReminderSchema = z.object({
   message: notificationMessageSchema,
 });
 type StoredReminder = z.infer<typeof storedReminderSchema>;
+
+function isSameReminder(left: StoredReminder, right: StoredReminder): boolean {
+  // Comparing ids first avoids a deep comparison of every pair.
+  return left.id === right.id && isEqual(left, right);
+}
 
 /** Keeps the nearest reminders of all organisations scheduled with the system, and records in `store` which those are. */
 export class ReminderScheduler {
@@ -43,7 +48,7 @@ export class ReminderScheduler {
       const nearest = sortBy(candidates, ['remindAt', 'id']).slice(0, MAX_PENDING_COUNT);
 
       for (const { id } of differenceBy(pending, nearest, ({ id }) => id)) await this.cancelReminder(id);
-      for (const reminder of differenceWith(nearest, pending, isEqual)) await this.scheduleReminder(reminder);
+      for (const reminder of differenceWith(nearest, pending, isSameReminder)) await this.scheduleReminder(reminder);
       for (const { id, remindAt } of elapsed) {
         // Kept until the task is due, because the server's copy can be delivered until then.
         if (addMilliseconds(remindAt, REMINDER_LEAD_TIME_MS) <= now) this.store.remove(id);

@@ -1,7 +1,7 @@
 import { isPreferenceEnabled } from '@trm/domain/notifications/preferences';
-import { listReminders } from '@trm/domain/notifications/reminders';
+import { listNextReminders } from '@trm/domain/notifications/reminders';
 import { atom, useAtomValue } from 'jotai';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { servicesAtom, useServices } from '../../services';
 import { useNow } from '../../ui/now';
 import { sessionAtom } from '../sign-in/session';
@@ -10,7 +10,7 @@ import { useActor } from '../sync/records';
 import { ownTasksAtoms } from '../tasks/list/own-tasks';
 import { notifierPermissionAtom } from './permission';
 import { preferencesAtom } from './preferences';
-import { ReminderScheduler } from './reminder-scheduler';
+import { MAX_PENDING_COUNT, ReminderScheduler } from './reminder-scheduler';
 
 export const reminderSchedulerAtom = atom((get) => {
   const { notifier, openStore } = get(servicesAtom);
@@ -18,11 +18,11 @@ export const reminderSchedulerAtom = atom((get) => {
 });
 
 /** Null while the permission is unknown. Queued commands count, so a submission made offline withdraws its reminder. */
-const remindersAtom = atom((get) => {
+const remindableTasksAtom = atom((get) => {
   const permission = get(notifierPermissionAtom);
   if (permission === null) return null;
   const isEnabled = permission === 'granted' && isPreferenceEnabled(get(preferencesAtom), 'task_due');
-  return isEnabled ? listReminders(get(ownTasksAtoms.assigneeId)) : [];
+  return isEnabled ? get(ownTasksAtoms.assigneeId) : [];
 });
 
 export function useScheduleReminders(): void {
@@ -30,13 +30,15 @@ export function useScheduleReminders(): void {
   const { orgId } = useActor();
   const client = useSyncClient();
   const scheduler = useAtomValue(reminderSchedulerAtom);
-  const reminders = useAtomValue(remindersAtom);
+  const tasks = useDeferredValue(useAtomValue(remindableTasksAtom));
   // Each tick fills the slots of the reminders that have fired. Its value is too coarse to schedule by.
   const clockTick = useNow();
 
   useEffect(() => {
-    if (reminders) scheduler.replaceReminders(orgId, reminders, new Date().toISOString()).catch(monitor.reportError);
-  }, [scheduler, monitor, orgId, reminders, clockTick]);
+    if (!tasks) return;
+    const now = new Date().toISOString();
+    scheduler.replaceReminders(orgId, listNextReminders(tasks, now, MAX_PENDING_COUNT), now).catch(monitor.reportError);
+  }, [scheduler, monitor, orgId, tasks, clockTick]);
 
   // Reminders outlive a switch to another organisation, but not the membership.
   useEffect(
