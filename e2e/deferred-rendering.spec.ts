@@ -1,5 +1,14 @@
 import { range } from 'es-toolkit';
-import { fillField, getField, getRow, getText, openTab, pressButton } from './support/actions';
+import {
+  fillField,
+  getField,
+  getRow,
+  getTaskDetail,
+  getText,
+  openDestination,
+  openTab,
+  pressButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a required field at the end of a long form blocks Submit', async ({ shop, ana, openApp }) => {
@@ -25,10 +34,46 @@ test('a tab that was left keeps its search and closes its task', async ({ shop, 
   await getRow(page, 'Count cups').click();
   await openTab(page, 'Requests');
   await expect(getText(page, 'No requests yet')).toBeVisible();
+  await expect(page.getByText('No task open')).toBeAttached();
   await openTab(page, 'My Tasks');
 
   await expect(getField(page, 'Search tasks')).toHaveValue('cups');
   await expect(getText(page, 'No task open')).toBeVisible();
+});
+
+test('the selected tab survives a reload', async ({ ana, openApp }) => {
+  const page = await openApp(ana);
+  await openTab(page, 'Requests');
+  await expect(page).toHaveURL(/tab=requests/);
+  await page.reload();
+
+  await expect(getText(page, 'No requests yet')).toBeVisible();
+});
+
+test('each task opened beside the list starts at the top, with its own answers', async ({ shop, ana, openApp }) => {
+  const fields = range(20).map((index) => ({ id: `q${index}`, label: `Question ${index}`, type: 'number' }));
+  const { id: templateId } = await shop.createTemplate(fields);
+  for (const title of ['Count cups', 'Count lids']) await shop.createTask(ana, { title, templateId });
+  const page = await openApp(ana);
+  await getRow(page, 'Count cups').click();
+  await fillField(page, 'Question 19', '7');
+
+  await getRow(page, 'Count lids').click();
+  await expect(getText(getTaskDetail(page), 'Count lids')).toBeInViewport();
+  await expect(getField(page, 'Question 19')).toHaveValue('');
+
+  await getRow(page, 'Count cups').click();
+  await expect(getField(page, 'Question 19')).toHaveValue('7');
+});
+
+test('a screen whose download failed opens on Retry', async ({ shop, openApp }) => {
+  const page = await openApp(shop.manager);
+  await page.route('**/OverviewScreen-*.js', (route) => route.abort(), { times: 1 });
+  await openDestination(page, 'Overview');
+  await expect(getText(page, 'This needs a connection the first time.')).toBeVisible();
+  await pressButton(page, 'Retry');
+
+  await expect(getText(page, 'No tasks in this period')).toBeVisible();
 });
 
 test('a picker whose download failed is retried, and the form keeps its input', async ({ shop, openApp }) => {

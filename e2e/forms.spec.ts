@@ -1,6 +1,7 @@
 import { createImage } from '@trm/server/test/photos';
 import {
   addPhoto,
+  chooseFiles,
   fillField,
   getButton,
   getDialog,
@@ -144,4 +145,15 @@ test('a photo whose upload failed is retried, submitted and viewed by the review
   await pressButton(manager, 'View Shelf, photo 1');
   await expect(getDialog(manager).locator('img')).toHaveJSProperty('naturalWidth', 1600);
   await checkScreen(manager, 'photo-viewer');
+});
+
+test('a photo that the camera stored sideways is shrunk upright', async ({ shop, ana, openApp }) => {
+  const { id: templateId } = await shop.createTemplate(createFields('photo', ['Shelf']));
+  const page = await openApp(ana, `/tasks/${(await shop.createTask(ana, { templateId })).id}`);
+  const buffer = await createImage(2000, 1000).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  await chooseFiles(getButton(page, 'Choose photo'), [{ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }]);
+
+  const thumbnail = getButton(page, 'View Shelf, photo 1').locator('img');
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 800);
+  await expect(thumbnail).toHaveJSProperty('naturalHeight', 1600);
 });

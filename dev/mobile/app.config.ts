@@ -1,5 +1,5 @@
 import appConfig from '@trm/mobile/app.json';
 
-const { name, slug, scheme, userInterfaceStyle } = appConfig.expo;
+const { name, slug, scheme, userInterfaceStyle, experiments } = appConfig.expo;
 
-export default { name, slug, scheme, userInterfaceStyle };
+export default { name, slug, scheme, userInterfaceStyle, experiments };

@@ -1,7 +1,7 @@
 import { NOT_A_MEMBER_CODE, ProblemError } from '@trm/domain/errors';
 import { VERSION_HEADER, type Change } from '@trm/domain/sync/changes';
 import { describeRequest, type Command, type CommandRecord } from '@trm/domain/sync/commands';
-import { recordSchemas } from '@trm/domain/sync/records';
+import { recordSchemas } from '@trm/domain/sync/record-schemas';
 import { UnreachableError, type ApiClient } from './api-client';
 import type { CommandQueue } from './queue';
 import { isWaiting, type Delivery, type QueueEntry } from './queue-entry';

@@ -1,32 +1,32 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Info from '@lucide/icons/icons/info';
+import TriangleExclamationPoint from '@lucide/icons/icons/triangle-exclamation-point';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type Action } from './Button';
+import { Icon, type IconData } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { CORNER_RADIUS, SPACE, useAppTheme, type Tone } from './theme';
 
-const ICONS_BY_TONE: Record<Tone, LucideIcon> = {
+const ICONS_BY_TONE: Record<Tone, IconData> = {
   neutral: Info,
   info: Info,
-  warning: TriangleAlert,
+  warning: TriangleExclamationPoint,
   success: CircleCheck,
-  danger: CircleAlert,
+  danger: CircleExclamationPoint,
 };
 
 interface BannerProps {
   tone: Tone;
   title?: string;
   message: string;
-  icon?: LucideIcon;
+  icon?: IconData;
   action?: Action;
 }
 
-export function Banner({ tone, title, message, icon: Icon = ICONS_BY_TONE[tone], action }: BannerProps): ReactNode {
+export function Banner({ tone, title, message, icon = ICONS_BY_TONE[tone], action }: BannerProps): ReactNode {
   const { foreground, background } = useAppTheme().tones[tone];
   return (
     <Row
@@ -34,7 +34,7 @@ export function Banner({ tone, title, message, icon: Icon = ICONS_BY_TONE[tone],
       role={tone === 'danger' ? 'alert' : 'status'}
       style={[styles.banner, { backgroundColor: background }]}
     >
-      <Icon color={foreground} size={20} />
+      <Icon icon={icon} color={foreground} size={20} />
       <View style={styles.text}>
         {title !== undefined && (
           <Text variant="titleSmall" tone={tone}>

@@ -1,6 +1,6 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Icon, type IconData } from './Icon';
 import { Text } from './Text';
 import { CORNER_RADIUS, createThemedStyles, FLOATING_SHADOW, SPACE, TOUCH_TARGET, useAppTheme } from './theme';
 import { Touchable } from './Touchable';
@@ -8,12 +8,12 @@ import { Touchable } from './Touchable';
 export interface Action {
   /** Also the accessible name. */
   label: string;
-  icon?: LucideIcon;
+  icon?: IconData;
   disabled?: boolean;
   onPress: () => void;
 }
 
-type IconAction = Action & { icon: LucideIcon };
+type IconAction = Action & { icon: IconData };
 
 export interface ButtonProps extends Action {
   variant?: 'primary' | 'secondary' | 'text';
@@ -22,7 +22,7 @@ export interface ButtonProps extends Action {
 
 export function Button({
   label,
-  icon: Icon,
+  icon,
   variant = 'secondary',
   loading = false,
   disabled = false,
@@ -38,7 +38,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}
     >
-      {loading ? <ActivityIndicator aria-hidden color={color} /> : Icon && <Icon color={color} size={20} />}
+      {loading ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon icon={icon} color={color} size={20} />}
       <Text variant="labelLarge" style={{ color }}>
         {label}
       </Text>
@@ -46,12 +46,12 @@ export function Button({
   );
 }
 
-export function IconButton({ label, icon: Icon, disabled, onPress }: IconAction): ReactNode {
+export function IconButton({ label, icon, disabled, onPress }: IconAction): ReactNode {
   const { colors } = useAppTheme();
   const styles = useStyles();
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.iconButton}>
-      <Icon color={colors.onSurfaceVariant} size={22} />
+      <Icon icon={icon} color={colors.onSurfaceVariant} size={22} />
     </Touchable>
   );
 }
@@ -60,12 +60,12 @@ export function IconButton({ label, icon: Icon, disabled, onPress }: IconAction)
 export const FLOATING_BUTTON_CLEARANCE = 88;
 
 /** The primary action of a list. */
-export function FloatingButton({ label, icon: Icon, onPress }: Omit<IconAction, 'disabled'>): ReactNode {
+export function FloatingButton({ label, icon, onPress }: Omit<IconAction, 'disabled'>): ReactNode {
   const { colors } = useAppTheme();
   const styles = useStyles();
   return (
     <Touchable onPress={() => onPress()} style={[styles.button, styles.primary, styles.floatingButton]}>
-      <Icon color={colors.onPrimary} size={24} />
+      <Icon icon={icon} color={colors.onPrimary} size={24} />
       <Text variant="labelLarge" style={{ color: colors.onPrimary }}>
         {label}
       </Text>

@@ -1,8 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type TextStyle, type ViewStyle } from 'react-native';
 import { useInvalidFieldRef } from './field-errors';
+import { Icon, type IconData } from './Icon';
 import { layoutStyles, Row } from './layout';
 import { Text } from './Text';
 import { CORNER_RADIUS, createThemedStyles, SPACE, TOUCH_TARGET, useAppTheme } from './theme';
@@ -20,7 +20,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
   if (message === undefined) return null;
   return (
     <Row gap="xs" role="alert" aria-live="polite">
-      <CircleAlert color={colors.error} size={16} />
+      <Icon icon={CircleExclamationPoint} color={colors.error} size={16} />
       <Text variant="bodyMedium" tone="danger" style={layoutStyles.fill}>
         {message}
       </Text>
@@ -83,18 +83,12 @@ export function useInputBoxStyle(isInvalid = false): StyleProp<ViewStyle & TextS
 interface PickerFieldProps extends FieldFrameProps {
   valueText: string | undefined;
   placeholder: string;
-  icon: LucideIcon;
+  icon: IconData;
   onPress: () => void;
 }
 
 /** A field whose value is chosen in a dialog. */
-export function PickerField({
-  valueText,
-  placeholder,
-  icon: Icon,
-  onPress,
-  ...frameProps
-}: PickerFieldProps): ReactNode {
+export function PickerField({ valueText, placeholder, icon, onPress, ...frameProps }: PickerFieldProps): ReactNode {
   const { colors } = useAppTheme();
   const boxStyle = useInputBoxStyle(frameProps.error !== undefined);
   return (
@@ -107,7 +101,7 @@ export function PickerField({
         <Text tone={valueText === undefined ? 'faint' : undefined} numberOfLines={2} style={layoutStyles.fill}>
           {valueText ?? placeholder}
         </Text>
-        <Icon color={colors.onSurfaceVariant} size={20} />
+        <Icon icon={icon} color={colors.onSurfaceVariant} size={20} />
       </Touchable>
     </FieldFrame>
   );

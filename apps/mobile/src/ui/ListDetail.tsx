@@ -1,10 +1,11 @@
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import { router, type Href } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { use, useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakpoint } from './breakpoints';
 import { Button } from './Button';
 import { layoutStyles, Row } from './layout';
+import { IsPanelSelectedContext } from './TabPanel';
 import { useAppTheme } from './theme';
 
 export interface ListSelection {
@@ -17,6 +18,7 @@ interface ListDetailProps {
   /** The record's own route, used when the window has room for one pane. Must be a stable function. */
   getDetailHref: (id: string) => Href;
   renderList: (selection: ListSelection) => ReactNode;
+  /** A detail that holds state needs `id` as its key. */
   renderDetail: (id: string) => ReactNode;
   placeholder: ReactNode;
 }
@@ -30,8 +32,8 @@ export function ListDetail({ getDetailHref, renderList, renderDetail, placeholde
     (id: string) => (isSplit ? setOpenId(id) : router.push(getDetailHref(id))),
     [isSplit, getDetailHref],
   );
-  // Closes the detail when a hidden tab keeps this mounted, since a form there could hold an outdated draft.
-  useEffect(() => () => setOpenId(null), []);
+  // A hidden tab closes its detail, since a form there could hold an outdated draft.
+  if (!use(IsPanelSelectedContext) && openId !== null) setOpenId(null);
   // A small tablet that is turned upright keeps the open record, with any dialog on it.
   const coversList = !isSplit && openId !== null;
 
@@ -47,7 +49,7 @@ export function ListDetail({ getDetailHref, renderList, renderDetail, placeholde
         {renderList({ openId, onOpen })}
       </View>
       {(isSplit || coversList) && (
-        <View key={openId} style={layoutStyles.fill}>
+        <View style={layoutStyles.fill}>
           {coversList && (
             <Row>
               <Button variant="text" label="Back to the list" icon={ArrowLeft} onPress={() => setOpenId(null)} />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { deburr } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { ListRow } from './list';
 import { Text } from './Text';
 import { SearchField } from './TextField';
 import { SPACE } from './theme';
+import { VirtualList } from './VirtualList';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 10;
 
@@ -33,7 +33,7 @@ function normaliseSearchText(text: string): string {
 
 export function OptionDialog<Value>(props: OptionDialogProps<Value>): ReactNode {
   const { title, role, options, selectedValues, onPick, onPickAll, onClose } = props;
-  const { isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH } = props;
+  const isSearchable = props.isSearchable ?? options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const [search, setSearch] = useState('');
   const searchText = normaliseSearchText(search);
   const matches = options.filter(({ label, description = '' }) =>
@@ -62,11 +62,9 @@ export function OptionDialog<Value>(props: OptionDialogProps<Value>): ReactNode 
           <View style={styles.search}>
             <SearchField label="Search" value={search} onChange={setSearch} />
           </View>
-          <FlashList
+          <VirtualList
             data={matches}
             renderItem={({ item }) => <>{renderOption(item)}</>}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={
               <Text tone="faint" style={layoutStyles.padded}>
                 Nothing matches. Try fewer letters.

@@ -1,22 +1,17 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import { useEffect, type ReactNode } from 'react';
 import { Banner } from './Banner';
 import type { PickerProps } from './date-pickers';
 import { Dialog } from './Dialog';
+import { createModuleQuery, MODULE_LOAD_FAILURE_MESSAGE } from './module-query';
 import { LoadingState } from './states';
 
 const PREFETCH_DELAY_MS = 1500;
 
-// A query rather than `lazy`, which would replace the whole form with an error screen if the download failed.
-const PICKERS_QUERY = queryOptions({
-  queryKey: ['date-pickers'],
-  queryFn: () => import('./date-pickers'),
-  staleTime: Infinity,
-  gcTime: Infinity,
-});
+const PICKERS_QUERY = createModuleQuery('date-pickers', () => import('./date-pickers'));
 
-/** Loads the pickers' code once the first screen is up, so that they open at once and work offline. */
+/** Downloads the pickers' code once the first screen is up, so that they work offline. */
 export function usePrefetchPickers(): void {
   const queryClient = useQueryClient();
   useEffect(() => {
@@ -35,7 +30,7 @@ export function PickerDialog({ picker, ...props }: PickerProps & { picker: 'Date
   return (
     <Dialog title={props.label} onClose={props.onClose}>
       {isError ? (
-        <Banner tone="warning" message="This needs a connection the first time." action={retryAction} />
+        <Banner tone="warning" message={MODULE_LOAD_FAILURE_MESSAGE} action={retryAction} />
       ) : (
         <LoadingState />
       )}

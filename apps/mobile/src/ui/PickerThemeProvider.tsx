@@ -1,19 +1,19 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Calendar from 'lucide-react-native/icons/calendar';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import Clock from 'lucide-react-native/icons/clock';
-import Keyboard from 'lucide-react-native/icons/keyboard';
-import Pencil from 'lucide-react-native/icons/pencil';
-import X from 'lucide-react-native/icons/x';
+import Calendar from '@lucide/icons/icons/calendar';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
+import ChevronLeft from '@lucide/icons/icons/chevron-left';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import ChevronUp from '@lucide/icons/icons/chevron-up';
+import Clock from '@lucide/icons/icons/clock';
+import Keyboard from '@lucide/icons/icons/keyboard';
+import Pencil from '@lucide/icons/icons/pencil';
+import X from '@lucide/icons/icons/x';
 import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
+import { Icon, type IconData } from './Icon';
 import { CORNER_RADIUS, FONT_FAMILY, TYPE_STYLES, useAppTheme, type AppTheme } from './theme';
 
 /** The icons that Paper's date and time pickers ask for by their Material names. */
-const ICONS_BY_MATERIAL_NAME: Record<string, LucideIcon> = {
+const ICONS_BY_MATERIAL_NAME: Record<string, IconData> = {
   calendar: Calendar,
   'calendar-blank': Calendar,
   'chevron-left': ChevronLeft,
@@ -27,8 +27,8 @@ const ICONS_BY_MATERIAL_NAME: Record<string, LucideIcon> = {
 };
 
 function renderPaperIcon({ name, color, size }: { name: string; color?: string; size: number }): ReactNode {
-  const Icon = ICONS_BY_MATERIAL_NAME[name];
-  return Icon && <Icon color={color} size={size} />;
+  const icon = ICONS_BY_MATERIAL_NAME[name];
+  return icon && <Icon icon={icon} color={color} size={size} />;
 }
 
 const PAPER_SETTINGS = { icon: renderPaperIcon };

@@ -1,6 +1,6 @@
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import { router } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from './Button';
 import { InvalidFieldContext, useInvalidFieldRegistry } from './field-errors';
@@ -50,19 +50,31 @@ export function ActionBar({ notice, children }: PropsWithChildren<{ notice?: Rea
   );
 }
 
-interface ScreenProps extends HeaderProps, PropsWithChildren {
+export interface ScreenProps extends HeaderProps, PropsWithChildren {
   /** `page` scrolls and pads a readable column. `fill` leaves both to the children, such as a list. */
   layout?: 'page' | 'fill';
   hidesHeader?: boolean;
+  /** A `page` scrolls back to the top when this changes. */
+  scrollKey?: string;
   /** Usually an `ActionBar`. */
   footer?: ReactNode;
 }
 
-export function Screen({ layout = 'page', hidesHeader, footer, children, ...headerProps }: ScreenProps): ReactNode {
+export function Screen({
+  layout = 'page',
+  hidesHeader,
+  scrollKey,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps): ReactNode {
   const { colors } = useAppTheme();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const invalidFieldRegistry = useInvalidFieldRegistry(scrollRef, contentRef);
+  useLayoutEffect(() => {
+    if (scrollKey !== undefined) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
   return (
     <InvalidFieldContext value={invalidFieldRegistry}>
       <View style={[layoutStyles.fill, { backgroundColor: colors.background }]}>

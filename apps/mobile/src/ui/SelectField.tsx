@@ -1,9 +1,10 @@
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { intersection, union, xor } from 'es-toolkit';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Option } from './choices';
 import { PickerField, type FieldFrameProps } from './FieldFrame';
+import { Icon } from './Icon';
 import type { FieldBinding } from './input-form';
 import { OptionDialog } from './OptionDialog';
 import { Text } from './Text';
@@ -74,14 +75,15 @@ export function SelectField<Value>(props: SingleChoice<Value> & FieldFrameProps 
 /** A compact select for the bar above a list. */
 export function FilterSelect<Value>(props: SingleChoice<Value>): ReactNode {
   const { colors } = useAppTheme();
-  const { selectedLabel = props.label, openDialog, dialog } = useSingleChoiceDialog(props);
+  const { label } = props;
+  const { selectedLabel = label, openDialog, dialog } = useSingleChoiceDialog(props);
   return (
     <>
-      <Touchable aria-label={`${props.label}: ${selectedLabel}`} onPress={openDialog} style={styles.filter}>
+      <Touchable aria-label={`${label}: ${selectedLabel}`} onPress={openDialog} style={styles.filter}>
         <Text variant="labelLarge" style={{ color: colors.primary }}>
           {selectedLabel}
         </Text>
-        <ChevronDown color={colors.primary} size={16} />
+        <Icon icon={ChevronDown} color={colors.primary} size={16} />
       </Touchable>
       {dialog}
     </>

@@ -1,13 +1,13 @@
 import { mapValues } from 'es-toolkit';
-import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon, type IconData } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles, SPACE, useAppTheme, type Tone } from './theme';
 
 export interface TagProps {
   label: string;
-  icon: LucideIcon;
+  icon: IconData;
   tone: Tone;
 }
 
@@ -16,11 +16,11 @@ export const useToneBackgrounds = createThemedStyles(({ tones }) =>
 );
 
 /** A status as a word, an icon and a colour. */
-export const Tag = memo(function Tag({ label, icon: Icon, tone }: TagProps): ReactNode {
+export const Tag = memo(function Tag({ label, icon, tone }: TagProps): ReactNode {
   const { foreground } = useAppTheme().tones[tone];
   return (
     <View style={[styles.tag, useToneBackgrounds()[tone]]}>
-      <Icon color={foreground} size={14} />
+      <Icon icon={icon} color={foreground} size={14} />
       <Text variant="labelMedium" tone={tone}>
         {label}
       </Text>

@@ -1,8 +1,10 @@
-import Search from 'lucide-react-native/icons/search';
+import Search from '@lucide/icons/icons/search';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FieldFrame, useInputBoxStyle, type FieldFrameProps } from './FieldFrame';
+import { Icon } from './Icon';
 import type { FieldBinding } from './input-form';
+import { renderingStyles } from './rendering-styles';
 import { FONT_FAMILY, SPACE, useAppTheme } from './theme';
 
 type InputProps = FieldBinding<string> & { label: string } & Omit<TextInputProps, 'value' | 'onChange'>;
@@ -11,21 +13,25 @@ function Input({ label, error, onChange, style, ...inputProps }: InputProps): Re
   const { colors } = useAppTheme();
   const boxStyle = useInputBoxStyle(error !== undefined);
   return (
-    <TextInput
-      {...inputProps}
-      aria-label={label}
-      aria-invalid={error !== undefined}
-      onChangeText={onChange}
-      placeholderTextColor={colors.onSurfaceVariant}
-      cursorColor={colors.primary}
-      style={[
-        boxStyle,
-        styles.input,
-        inputProps.multiline && styles.multiline,
-        { color: colors.onSurface, outlineColor: colors.primary },
-        style,
-      ]}
-    />
+    <View style={renderingStyles.layoutRootParent}>
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        onChangeText={onChange}
+        placeholderTextColor={colors.onSurfaceVariant}
+        cursorColor={colors.primary}
+        style={[
+          boxStyle,
+          // A keystroke would otherwise lay out the whole form.
+          renderingStyles.layoutRoot,
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          { color: colors.onSurface, outlineColor: colors.primary },
+          style,
+        ]}
+      />
+    </View>
   );
 }
 
@@ -66,7 +72,7 @@ export function SearchField(props: FieldBinding<string> & { label: string }): Re
         style={styles.searchInput}
       />
       <View style={styles.searchIcon}>
-        <Search color={colors.onSurfaceVariant} size={18} />
+        <Icon icon={Search} color={colors.onSurfaceVariant} size={18} />
       </View>
     </View>
   );

@@ -1,11 +1,12 @@
+import Circle from '@lucide/icons/icons/circle';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Square from '@lucide/icons/icons/square';
+import SquareCheck from '@lucide/icons/icons/square-check';
 import { xor } from 'es-toolkit';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FieldFrame, useInputBoxStyle, type FieldFrameProps } from './FieldFrame';
+import { Icon } from './Icon';
 import type { FieldBinding } from './input-form';
 import { layoutStyles, Row } from './layout';
 import { Text } from './Text';
@@ -27,10 +28,10 @@ const CHECK_ICONS = { checkbox: { on: SquareCheck, off: Square }, radio: { on: C
 
 export const CheckMark = memo(function CheckMark({ role, isChecked }: CheckState): ReactNode {
   const { colors } = useAppTheme();
-  const Icon = CHECK_ICONS[role][isChecked ? 'on' : 'off'];
+  const icon = CHECK_ICONS[role][isChecked ? 'on' : 'off'];
   return (
     <View>
-      <Icon color={isChecked ? colors.primary : colors.outline} size={22} />
+      <Icon icon={icon} color={isChecked ? colors.primary : colors.outline} size={22} />
     </View>
   );
 });

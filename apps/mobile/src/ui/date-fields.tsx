@@ -1,7 +1,7 @@
+import Calendar from '@lucide/icons/icons/calendar';
+import Clock from '@lucide/icons/icons/clock';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PickerField, type FieldFrameProps } from './FieldFrame';

@@ -1,4 +1,5 @@
 import { parseISO } from 'date-fns/parseISO';
+import { once } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Calendar, en, registerTranslation, TimePicker as ClockPicker } from 'react-native-paper-dates';
@@ -7,8 +8,14 @@ import { Dialog } from './Dialog';
 import { LOCALE, STARTS_WEEK_ON_MONDAY, toCalendarDate, USES_24_HOUR_CLOCK } from './locale';
 import { PickerThemeProvider } from './PickerThemeProvider';
 
-// Month names and formats follow the device's locale; the pickers' buttons stay in the app's language.
-registerTranslation(LOCALE, en);
+/**
+ * Month names and formats follow the device's locale; the pickers' buttons stay in the app's language. Registered on
+ * first use, so that prefetching this module does not evaluate the library.
+ */
+const getPickerLocale = once(() => {
+  registerTranslation(LOCALE, en);
+  return LOCALE;
+});
 
 export interface PickerProps {
   label: string;
@@ -28,7 +35,7 @@ export function DatePicker({ label, value, onPick, onClose }: PickerProps): Reac
       <PickerThemeProvider>
         <Calendar
           mode="single"
-          locale={LOCALE}
+          locale={getPickerLocale()}
           startWeekOnMonday={STARTS_WEEK_ON_MONDAY}
           date={value ? parseISO(value) : undefined}
           onChange={pickDate}
@@ -60,7 +67,7 @@ export function TimePicker({ label, value, onPick, onClose }: PickerProps): Reac
           <ClockPicker
             {...time}
             inputType="picker"
-            locale={LOCALE}
+            locale={getPickerLocale()}
             use24HourClock={USES_24_HOUR_CLOCK}
             focused={focusedUnit}
             onFocusInput={setFocusedUnit}

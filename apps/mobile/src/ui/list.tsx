@@ -1,8 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CheckMark } from './choices';
+import { Icon, type IconData } from './Icon';
 import { Column } from './layout';
 import { useToneBackgrounds } from './Tag';
 import { Text } from './Text';
@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
-  icon?: LucideIcon;
+  icon?: IconData;
   /** Defaults to a chevron on a pressable row. It must not be interactive if the row is. */
   trailing?: ReactNode;
   /** Marks the row whose detail is shown beside the list. */
@@ -27,7 +27,7 @@ interface ListRowProps extends PropsWithChildren {
 export function ListRow({
   title,
   subtitle,
-  icon: Icon,
+  icon,
   trailing,
   isOpen,
   check,
@@ -42,7 +42,7 @@ export function ListRow({
   const content = (
     <>
       {check && <CheckMark {...check} />}
-      {Icon && <Icon color={colors.onSurfaceVariant} size={22} />}
+      {icon && <Icon icon={icon} color={colors.onSurfaceVariant} size={22} />}
       <Column fill gap="xs">
         <Text variant="titleMedium" numberOfLines={2}>
           {title}
@@ -54,7 +54,7 @@ export function ListRow({
         ) : null}
         {children}
       </Column>
-      {hasChevron ? <ChevronRight color={colors.outline} size={20} /> : trailing}
+      {hasChevron ? <Icon icon={ChevronRight} color={colors.outline} size={20} /> : trailing}
     </>
   );
 

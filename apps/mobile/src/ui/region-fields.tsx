@@ -1,13 +1,15 @@
-import { timeZonesNames } from '@vvo/tzdb';
+import { useQuery } from '@tanstack/react-query';
 import currenciesByRegion from 'country-to-currency';
 import { union } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Option } from './choices';
 import type { FieldBinding } from './input-form';
+import { createModuleQuery } from './module-query';
 import { SelectField } from './SelectField';
 
 const CURRENCIES_BY_REGION: Record<string, string> = currenciesByRegion;
+const TIME_ZONES_QUERY = createModuleQuery('time-zones', () => import('@vvo/tzdb'));
 
 type RegionFieldProps = FieldBinding<string> & { hint?: string };
 
@@ -26,11 +28,11 @@ function listOptions(values: readonly string[], currentValue: string): Option<st
 
 // Hermes has no Intl.supportedValuesOf, so both lists come from packages.
 export function TimeZoneField(props: RegionFieldProps): ReactNode {
-  const options = useMemo(() => listOptions(timeZonesNames, props.value), [props.value]);
+  const options = listOptions(useQuery(TIME_ZONES_QUERY).data?.timeZonesNames ?? [], props.value);
   return <SelectField {...props} label="Time zone" options={options} />;
 }
 
 export function CurrencyField(props: RegionFieldProps): ReactNode {
-  const options = useMemo(() => listOptions(Object.values(CURRENCIES_BY_REGION), props.value), [props.value]);
+  const options = listOptions(Object.values(CURRENCIES_BY_REGION), props.value);
   return <SelectField {...props} label="Currency" options={options} />;
 }

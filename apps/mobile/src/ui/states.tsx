@@ -1,25 +1,25 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, type Action } from './Button';
+import { Icon, type IconData } from './Icon';
 import { Text } from './Text';
 import { CORNER_RADIUS, SPACE, useAppTheme } from './theme';
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon: IconData;
   title: string;
   /** What to do next. */
   message: string;
   action?: Action;
 }
 
-export function EmptyState({ icon: Icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   const { colors } = useAppTheme();
   return (
     <View style={styles.container}>
       <View style={[styles.icon, { backgroundColor: colors.surfaceVariant }]}>
-        <Icon color={colors.onSurfaceVariant} size={32} strokeWidth={1.5} />
+        <Icon icon={icon} color={colors.onSurfaceVariant} size={32} strokeWidth={1.5} />
       </View>
       <Text variant="titleLarge" style={styles.text}>
         {title}
@@ -43,7 +43,7 @@ export function LoadingState(): ReactNode {
 export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => unknown }): ReactNode {
   return (
     <EmptyState
-      icon={CircleAlert}
+      icon={CircleExclamationPoint}
       title="Can’t show this"
       message={error.message}
       action={{ label: 'Retry', onPress: onRetry }}

@@ -1,36 +1,26 @@
 import { z } from 'zod';
 import { DAY_MS } from '../durations';
-import { templateSchema, templateVersionSchema } from '../forms/schemas';
-import { memberSchema } from '../members/schemas';
-import { notificationSchema } from '../notifications/schemas';
-import { organisationSchema } from '../organisations/schemas';
-import { absenceSchema } from '../requests/leave';
-import { requestTypeSchema } from '../requests/request-types';
-import { requestSchema } from '../requests/schemas';
-import { siteSchema } from '../sites/schemas';
-import { taskSchema } from '../tasks/schemas';
+import type { recordSchemas } from './record-schemas';
 
 /** How long finished records stay in a device's cache. Older ones page from the server. */
 export const CACHE_RETENTION_MS = 30 * DAY_MS;
 
-/** The record kinds that the change feed replicates to devices. */
-export const recordSchemas = {
-  organisation: organisationSchema,
-  member: memberSchema,
-  site: siteSchema,
-  template: templateSchema,
-  templateVersion: templateVersionSchema,
-  task: taskSchema,
-  requestType: requestTypeSchema,
-  request: requestSchema,
-  absence: absenceSchema,
-  notification: notificationSchema,
-};
+/** The record kinds that the change feed replicates to devices, in the order of a snapshot. */
+export const RECORD_KINDS = [
+  'organisation',
+  'member',
+  'site',
+  'template',
+  'templateVersion',
+  'task',
+  'requestType',
+  'request',
+  'absence',
+  'notification',
+] as const;
+export const recordKindSchema = z.enum(RECORD_KINDS);
 
-export const recordKindSchema = z.object(recordSchemas).keyof();
-export const RECORD_KINDS = recordKindSchema.options;
-
-export type RecordKind = keyof typeof recordSchemas;
+export type RecordKind = (typeof RECORD_KINDS)[number];
 export type RecordsByKind = { [Kind in RecordKind]: z.infer<(typeof recordSchemas)[Kind]> };
 export type SyncedRecord = RecordsByKind[RecordKind];
 

@@ -1,6 +1,6 @@
+import Download from '@lucide/icons/icons/download';
 import type { ExportFormat } from '@trm/domain/exports/formats';
 import type { QueryParameters } from '@trm/sync/api-client';
-import Download from 'lucide-react-native/icons/download';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { RadioField, type Option } from '../../ui/choices';

@@ -1,6 +1,6 @@
+import Flag from '@lucide/icons/icons/flag';
 import { isUnexpectedAnswer } from '@trm/domain/forms/answers';
 import { MAX_COMMENT_LENGTH, type Answer } from '@trm/domain/forms/schemas';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { match } from 'ts-pattern';
 import { Banner } from '../../ui/Banner';

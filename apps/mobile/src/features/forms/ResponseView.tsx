@@ -1,5 +1,5 @@
+import Flag from '@lucide/icons/icons/flag';
 import type { FormField, FormResponse } from '@trm/domain/forms/schemas';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Column, Row } from '../../ui/layout';

@@ -1,6 +1,6 @@
+import AlarmClock from '@lucide/icons/icons/alarm-clock';
+import Flag from '@lucide/icons/icons/flag';
 import type { TaskGroup } from '@trm/domain/groups/schemas';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { Column, Row } from '../../ui/layout';
 import { formatInstant } from '../../ui/locale';

@@ -1,7 +1,7 @@
+import Table from '@lucide/icons/icons/table';
 import type { TaskGroup } from '@trm/domain/groups/schemas';
 import { canManage } from '@trm/domain/tasks/permissions';
 import { router, useLocalSearchParams } from 'expo-router';
-import Table from 'lucide-react-native/icons/table';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';

@@ -1,9 +1,9 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { Activity, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layoutStyles } from '../../ui/layout';
 import { Screen } from '../../ui/Screen';
+import { TabPanel } from '../../ui/TabPanel';
 import { Tab, TabBar } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { SPACE } from '../../ui/theme';
@@ -11,32 +11,23 @@ import { useIsKeyboardOpen } from '../../ui/use-is-keyboard-open';
 import { createVisibleEntriesAtom } from '../shell/visibility';
 import { useActor, useOrganisation } from '../sync/records';
 import { HOME_TABS, type HomeTab } from './tabs';
+import { useTabParameter } from './use-tab-parameter';
 
 const visibleTabsAtom = createVisibleEntriesAtom(HOME_TABS);
 
-function CountedTab({ tab, isSelected }: { tab: HomeTab; isSelected: boolean }): ReactNode {
-  const count = useAtomValue(tab.countAtom);
-  return (
-    <Tab label={tab.label} count={count} isSelected={isSelected} onPress={() => router.setParams({ tab: tab.id })} />
-  );
+interface CountedTabProps {
+  tab: HomeTab;
+  isSelected: boolean;
+  onSelect: (tabId: string) => void;
 }
 
-/** Mounts when first selected and then stays mounted, so that returning to a tab does not build its list again. */
-function TabPanel({ tab, isSelected }: { tab: HomeTab; isSelected: boolean }): ReactNode {
-  const [wasSelected, setWasSelected] = useState(isSelected);
-  if (isSelected && !wasSelected) setWasSelected(true);
-  if (!wasSelected) return null;
-  return (
-    <Activity mode={isSelected ? 'visible' : 'hidden'}>
-      <View role="tabpanel" aria-label={tab.label} style={layoutStyles.fill}>
-        {tab.content}
-      </View>
-    </Activity>
-  );
+function CountedTab({ tab, isSelected, onSelect }: CountedTabProps): ReactNode {
+  const count = useAtomValue(tab.countAtom);
+  return <Tab label={tab.label} count={count} isSelected={isSelected} onPress={() => onSelect(tab.id)} />;
 }
 
 export function HomeScreen(): ReactNode {
-  const { tab: tabId } = useLocalSearchParams<{ tab?: string }>();
+  const [tabId, setTabId] = useTabParameter();
   const tabs = useAtomValue(visibleTabsAtom);
   const selectedTab = tabs.find(({ id }) => id === tabId) ?? tabs[0];
   const isKeyboardOpen = useIsKeyboardOpen();
@@ -58,13 +49,17 @@ export function HomeScreen(): ReactNode {
       {!isKeyboardOpen && (
         <TabBar>
           {tabs.map((tab) => (
-            <CountedTab key={tab.id} tab={tab} isSelected={tab === selectedTab} />
+            <CountedTab key={tab.id} tab={tab} isSelected={tab === selectedTab} onSelect={setTabId} />
           ))}
         </TabBar>
       )}
-      {tabs.map((tab) => (
-        <TabPanel key={tab.id} tab={tab} isSelected={tab === selectedTab} />
-      ))}
+      <View style={layoutStyles.fill}>
+        {tabs.map((tab) => (
+          <TabPanel key={tab.id} label={tab.label} isSelected={tab === selectedTab}>
+            {tab.content}
+          </TabPanel>
+        ))}
+      </View>
     </Screen>
   );
 }

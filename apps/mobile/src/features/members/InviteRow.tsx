@@ -1,6 +1,6 @@
+import Copy from '@lucide/icons/icons/copy';
 import { inviteSchema, type Invite } from '@trm/domain/members/schemas';
 import { setStringAsync } from 'expo-clipboard';
-import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../ui/Button';

@@ -12,7 +12,7 @@ import { TextField } from '../../ui/TextField';
 import { useShowToast } from '../../ui/toast';
 import { useSyncClient } from '../sync/client';
 import { OnlineActionBar } from '../sync/OnlineActionBar';
-import { SERVER_DATA_KEY } from '../sync/server-data';
+import { SERVER_DATA_FILTER } from '../sync/server-data';
 import { RolesField } from './RolesField';
 
 const INITIAL_VALUES: { addresses: string; roles: Role[] } = { addresses: '', roles: ['assignee'] };
@@ -54,7 +54,7 @@ export function InviteScreen(): ReactNode {
         }
       }
       // Once for the whole list: a refetch for each address would use up the member's rate limit.
-      void queryClient.invalidateQueries({ queryKey: [SERVER_DATA_KEY] });
+      void queryClient.invalidateQueries(SERVER_DATA_FILTER);
       const summary = `${formatCount(addresses.length - memberCount, 'invite')} sent`;
       return memberCount === 0 ? summary : `${summary}, ${formatCount(memberCount, 'existing member')} skipped`;
     },

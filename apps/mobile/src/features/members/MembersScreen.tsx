@@ -1,17 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
+import UserPlus from '@lucide/icons/icons/user-plus';
+import Users from '@lucide/icons/icons/users';
 import { inviteSchema, type Invite, type Member } from '@trm/domain/members/schemas';
 import { MAX_PAGE_SIZE } from '@trm/domain/pagination';
 import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import Users from 'lucide-react-native/icons/users';
 import type { ReactElement, ReactNode } from 'react';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/Button';
 import { ListHeading, ListRow } from '../../ui/list';
 import { ListDetail, type ListSelection } from '../../ui/ListDetail';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import { VirtualList } from '../../ui/VirtualList';
 import { useServerList } from '../sync/server-data';
 import { ServerListFooter } from '../sync/ServerListFooter';
 import { InviteRow } from './InviteRow';
@@ -44,7 +44,7 @@ function MemberList({ openId, onOpen }: ListSelection): ReactNode {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={[
           ...createGroup('Pending invites', invites.items),
           ...createGroup('Active', activeMembers),
@@ -52,7 +52,6 @@ function MemberList({ openId, onOpen }: ListSelection): ReactNode {
         ]}
         keyExtractor={({ id }) => id}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
         ListFooterComponent={<ServerListFooter list={invites} />}
       />
@@ -71,7 +70,7 @@ export function MembersScreen(): ReactNode {
       <ListDetail
         getDetailHref={getMemberHref}
         renderList={(selection) => <MemberList {...selection} />}
-        renderDetail={(memberId) => <MemberDetail memberId={memberId} onBack={null} />}
+        renderDetail={(memberId) => <MemberDetail key={memberId} memberId={memberId} onBack={null} />}
         placeholder={
           <EmptyState
             icon={Users}

@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Action } from '../../ui/Button';
@@ -10,7 +10,7 @@ import { useAppTheme } from '../../ui/theme';
 export function FailureScreen(props: { title: string; message: string; action: Action }): ReactNode {
   return (
     <View role="main" style={[layoutStyles.fill, { backgroundColor: useAppTheme().colors.background }]}>
-      <EmptyState icon={CircleAlert} {...props} />
+      <EmptyState icon={CircleExclamationPoint} {...props} />
     </View>
   );
 }

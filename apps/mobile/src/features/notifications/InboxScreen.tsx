@@ -1,16 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
+import Inbox from '@lucide/icons/icons/inbox';
+import MailOpen from '@lucide/icons/icons/mail-open';
 import { getTargetId, getTargetPath } from '@trm/domain/notifications/links';
 import type { Notification } from '@trm/domain/notifications/schemas';
 import { orderBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { atom, useAtomValue, useSetAtom, useStore } from 'jotai';
-import Inbox from 'lucide-react-native/icons/inbox';
-import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useCallback, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { ListDetail, type ListSelection } from '../../ui/ListDetail';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import { VirtualList } from '../../ui/VirtualList';
 import { RequestDetail } from '../requests/RequestScreen';
 import { tableAtoms, useRecord } from '../sync/records';
 import { TaskDetail } from '../tasks/TaskScreen';
@@ -38,10 +38,9 @@ function InboxList({ openId, onOpen }: ListSelection): ReactNode {
 
   return (
     <Screen title="Inbox" layout="fill" onBack={null} headerActions={markAllButton}>
-      <FlashList
+      <VirtualList
         data={notifications}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <NotificationRow
             notification={item}
@@ -57,7 +56,7 @@ function InboxList({ openId, onOpen }: ListSelection): ReactNode {
 
 function TargetDetail({ notificationId }: { notificationId: string }): ReactNode {
   const data = useRecord('notification', notificationId)?.data;
-  if (data?.requestId) return <RequestDetail requestId={data.requestId} onBack={null} />;
+  if (data?.requestId) return <RequestDetail key={data.requestId} requestId={data.requestId} onBack={null} />;
   return data?.taskId && <TaskDetail taskId={data.taskId} onBack={null} />;
 }
 

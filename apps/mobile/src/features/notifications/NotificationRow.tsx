@@ -1,5 +1,5 @@
+import BellDot from '@lucide/icons/icons/bell-dot';
 import type { Notification } from '@trm/domain/notifications/schemas';
-import BellDot from 'lucide-react-native/icons/bell-dot';
 import type { ReactNode } from 'react';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/list';

@@ -1,17 +1,17 @@
+import AlarmClock from '@lucide/icons/icons/alarm-clock';
+import CirclePause from '@lucide/icons/icons/circle-pause';
+import ClipboardCheck from '@lucide/icons/icons/clipboard-check';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Flag from '@lucide/icons/icons/flag';
+import Hand from '@lucide/icons/icons/hand';
+import Stamp from '@lucide/icons/icons/stamp';
+import Undo2 from '@lucide/icons/icons/undo-2';
 import type { Permission } from '@trm/domain/members/permissions';
 import type { NotificationKind } from '@trm/domain/notifications/schemas';
-import type { LucideIcon } from 'lucide-react-native';
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Flag from 'lucide-react-native/icons/flag';
-import Hand from 'lucide-react-native/icons/hand';
-import Stamp from 'lucide-react-native/icons/stamp';
-import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { IconData } from '../../ui/Icon';
 
 interface KindPresentation {
-  icon: LucideIcon;
+  icon: IconData;
   toggleLabel: string;
   /** Only members with this permission are offered the toggle. */
   permission?: Permission;

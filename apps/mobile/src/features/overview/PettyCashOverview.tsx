@@ -1,8 +1,8 @@
+import Banknote from '@lucide/icons/icons/banknote';
 import { pettyCashSchema, type PettyCashTotal } from '@trm/domain/overview/schemas';
 import { parseISO } from 'date-fns/parseISO';
 import { sumBy, uniqBy } from 'es-toolkit';
 import { router } from 'expo-router';
-import Banknote from 'lucide-react-native/icons/banknote';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { ListHeading, ListRow } from '../../ui/list';

@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
+import ChartColumn from '@lucide/icons/icons/chart-column';
 import { toPeriodFilter } from '@trm/domain/overview/figures';
 import type { Overview } from '@trm/domain/overview/schemas';
 import { compact } from 'es-toolkit';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import type { ReactElement, ReactNode } from 'react';
 import { EmptyState } from '../../ui/states';
 import { Tab, TabBar } from '../../ui/Tabs';
+import { VirtualList } from '../../ui/VirtualList';
 import { useRecord, useTable } from '../sync/records';
 import { BreakdownHeader, BreakdownRow } from './BreakdownRow';
 import { listBreakdownRows, type Breakdown } from './breakdowns';
@@ -73,12 +73,11 @@ export function TaskFigures({ overview, siteId, breakdown, onBreakdownChange }: 
   };
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       getItemType={(item) => (typeof item === 'string' ? item : 'row')}
       renderItem={renderItem}
       stickyHeaderIndices={STICKY_HEADER_INDICES}
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -1,8 +1,9 @@
+import ChevronRight from '@lucide/icons/icons/chevron-right';
 import { countRatedTasks, FIGURE_NAMES } from '@trm/domain/overview/figures';
 import type { FigureName } from '@trm/domain/overview/schemas';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/layout';
 import { formatNumber } from '../../ui/locale';
 import { Text } from '../../ui/Text';
@@ -23,7 +24,7 @@ function Total({ name, scope }: { name: FigureName; scope: FigureScope }): React
         <Text variant="labelMedium" tone="faint">
           {FIGURE_APPEARANCE[name].label}
         </Text>
-        <ChevronRight color={colors.outline} size={16} />
+        <Icon icon={ChevronRight} color={colors.outline} size={16} />
       </Row>
       <Row wrap style={styles.value}>
         <Text variant="headlineMedium" tone={getFigureTone(name, figures)}>

@@ -1,11 +1,12 @@
+import ImageOff from '@lucide/icons/icons/image-off';
 import { useQuery } from '@tanstack/react-query';
 import { parseFilePath } from '@trm/domain/files/paths';
 import { Image } from 'expo-image';
 import { useAtomValue } from 'jotai';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../services';
+import { Icon } from '../../ui/Icon';
 import { layoutStyles } from '../../ui/layout';
 import { useAppTheme } from '../../ui/theme';
 import { accountApiAtom } from '../sign-in/session';
@@ -30,7 +31,7 @@ function ServerPhoto({ path, label, size }: PhotoProps): ReactNode {
   if (hasFailed) {
     return (
       <View role="img" aria-label={`${label} could not be loaded`} style={styles.placeholder}>
-        <ImageOff color={colors.onSurfaceVariant} size={28} />
+        <Icon icon={ImageOff} color={colors.onSurfaceVariant} size={28} />
       </View>
     );
   }

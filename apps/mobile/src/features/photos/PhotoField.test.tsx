@@ -8,7 +8,7 @@ import { Button } from '../../ui/Button';
 import { ResponseForm } from '../forms/ResponseForm';
 
 jest.mock('expo-image-picker');
-jest.mock('./capture', () => ({ ...jest.requireActual('./capture'), shrinkPhoto: async ({ uri }) => uri }));
+jest.mock('./shrink-photo', () => ({ shrinkPhoto: async ({ uri }) => uri }));
 
 const photoField = formFieldSchema.parse({ id: 'shelf', label: 'Shelf', type: 'photo', mandatory: true });
 

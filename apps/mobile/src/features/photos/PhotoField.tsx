@@ -1,10 +1,10 @@
+import Camera from '@lucide/icons/icons/camera';
+import Images from '@lucide/icons/icons/images';
 import { useMutation } from '@tanstack/react-query';
 import { formatFilePath } from '@trm/domain/files/paths';
 import { MAX_PHOTOS_PER_FIELD } from '@trm/domain/forms/schemas';
 import { noop } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
-import Camera from 'lucide-react-native/icons/camera';
-import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { v4 as createRandomId } from 'uuid';
@@ -17,8 +17,9 @@ import { useSyncClient } from '../sync/client';
 import { useActor } from '../sync/records';
 import { AttachedPhoto } from './AttachedPhoto';
 import { useCameraRecovery } from './camera-recovery';
-import { PhotoAccessDeniedError, pickPhotos, shrinkPhoto, type PhotoSource } from './capture';
+import { PhotoAccessDeniedError, pickPhotos, type PhotoSource } from './capture';
 import { pendingCapturesAtom } from './pending-captures';
+import { shrinkPhoto } from './shrink-photo';
 
 const SOURCES = [
   { source: 'camera', label: 'Take photo', icon: Camera },

@@ -1,4 +1,3 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -6,9 +5,6 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
-
-const MAX_EDGE_PIXELS = 1600;
-const JPEG_QUALITY = 0.75;
 
 /** `interrupted-camera` is a photo that was taken while Android destroyed the app. */
 export type PhotoSource = 'camera' | 'library' | 'interrupted-camera';
@@ -38,18 +34,4 @@ export async function pickPhotos(source: PhotoSource, maxCount: number): Promise
   const permission = await requestCameraPermissionsAsync();
   if (!permission.granted) throw new PhotoAccessDeniedError();
   return (await launchCameraAsync({ mediaTypes: 'images' })).assets ?? [];
-}
-
-/** Converts `photo` to a JPEG that uploads quickly, and returns its temporary URI. The server cannot read HEIC. */
-export async function shrinkPhoto({ uri, width, height }: ImagePickerAsset): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_EDGE_PIXELS)
-    context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
-  const image = await context.renderAsync();
-  try {
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
-  } finally {
-    image.release();
-    context.release();
-  }
 }

@@ -1,6 +1,6 @@
+import Trash from '@lucide/icons/icons/trash';
 import { useLocalSearchParams } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { layoutStyles } from '../../ui/layout';

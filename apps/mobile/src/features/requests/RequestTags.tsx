@@ -1,12 +1,12 @@
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import CircleX from '@lucide/icons/icons/circle-x';
+import Hourglass from '@lucide/icons/icons/hourglass';
+import Undo2 from '@lucide/icons/icons/undo-2';
+import User from '@lucide/icons/icons/user';
+import UserX from '@lucide/icons/icons/user-x';
 import type { RequestStatus, RequestSummary } from '@trm/domain/requests/schemas';
 import { isPending } from '@trm/domain/requests/transitions';
 import { capitalize } from 'es-toolkit';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Hourglass from 'lucide-react-native/icons/hourglass';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import User from 'lucide-react-native/icons/user';
-import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { Row } from '../../ui/layout';
 import { Tag, type TagProps } from '../../ui/Tag';

@@ -1,5 +1,5 @@
+import Table from '@lucide/icons/icons/table';
 import { router } from 'expo-router';
-import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/states';
 import { useTable } from '../sync/records';

@@ -1,6 +1,6 @@
+import CheckCheck from '@lucide/icons/icons/check-check';
 import { resultSummarySchema, type ResultScope } from '@trm/domain/results/schemas';
 import { isEqual } from 'es-toolkit';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { formatCount } from '../../ui/locale';

@@ -1,5 +1,5 @@
+import Table from '@lucide/icons/icons/table';
 import { useAtomValue } from 'jotai';
-import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 import { ListHeading } from '../../ui/list';
 import { Screen } from '../../ui/Screen';

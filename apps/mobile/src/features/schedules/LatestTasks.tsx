@@ -1,10 +1,10 @@
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Table from '@lucide/icons/icons/table';
 import { MAX_PAGE_SIZE } from '@trm/domain/pagination';
 import type { Schedule } from '@trm/domain/schedules/schemas';
 import { taskSummarySchema } from '@trm/domain/tasks/schemas';
 import { uniqBy } from 'es-toolkit';
 import { router } from 'expo-router';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../ui/Button';

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
+import Plus from '@lucide/icons/icons/plus';
+import Repeat from '@lucide/icons/icons/repeat';
 import { scheduleSchema, type Schedule } from '@trm/domain/schedules/schemas';
 import { getAudience } from '@trm/domain/schedules/task-draft';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
-import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactNode } from 'react';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
@@ -13,6 +12,7 @@ import { useNow } from '../../ui/now';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Text } from '../../ui/Text';
+import { VirtualList } from '../../ui/VirtualList';
 import { usePermission } from '../sync/records';
 import { useServerList } from '../sync/server-data';
 import { ServerListFooter } from '../sync/ServerListFooter';
@@ -62,12 +62,11 @@ function ScheduleList(selection: ListSelection): ReactNode {
           message="A schedule hands out a task by itself every day, week or month."
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={schedules.items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ScheduleRow schedule={item} {...selection} />}
           onEndReached={schedules.loadMore}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
           ListFooterComponent={<ServerListFooter list={schedules} />}
         />
@@ -89,7 +88,7 @@ export function SchedulesScreen(): ReactNode {
       <ListDetail
         getDetailHref={getSchedulePath}
         renderList={(selection) => <ScheduleList {...selection} />}
-        renderDetail={(scheduleId) => <SchedulePane scheduleId={scheduleId} />}
+        renderDetail={(scheduleId) => <SchedulePane key={scheduleId} scheduleId={scheduleId} />}
         placeholder={DETAIL_PLACEHOLDER}
       />
     </Screen>

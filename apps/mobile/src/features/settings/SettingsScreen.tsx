@@ -1,8 +1,8 @@
+import ArrowLeftRight from '@lucide/icons/icons/arrow-left-right';
+import CirclePlus from '@lucide/icons/icons/circle-plus';
+import LogOut from '@lucide/icons/icons/log-out';
 import { router } from 'expo-router';
 import { useAtomValue, useSetAtom } from 'jotai';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ListHeading, ListRow } from '../../ui/list';

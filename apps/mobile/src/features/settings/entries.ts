@@ -1,12 +1,12 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Columns3 from 'lucide-react-native/icons/columns-3';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Stamp from 'lucide-react-native/icons/stamp';
-import Store from 'lucide-react-native/icons/store';
-import User from 'lucide-react-native/icons/user';
-import Users from 'lucide-react-native/icons/users';
+import Bell from '@lucide/icons/icons/bell';
+import Columns3 from '@lucide/icons/icons/columns-3';
+import ListChecks from '@lucide/icons/icons/list-checks';
+import MapPin from '@lucide/icons/icons/map-pin';
+import RefreshCw from '@lucide/icons/icons/refresh-cw';
+import Stamp from '@lucide/icons/icons/stamp';
+import Store from '@lucide/icons/icons/store';
+import User from '@lucide/icons/icons/user';
+import Users from '@lucide/icons/icons/users';
 import type { Destination } from '../shell/destinations';
 import { createPermissionAtom } from '../shell/visibility';
 

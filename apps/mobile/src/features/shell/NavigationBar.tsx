@@ -1,10 +1,11 @@
+import Ellipsis from '@lucide/icons/icons/ellipsis';
 import { usePathname } from 'expo-router';
 import { atom, useAtomValue } from 'jotai';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Dialog } from '../../ui/Dialog';
+import { Icon } from '../../ui/Icon';
 import { layoutStyles } from '../../ui/layout';
 import { ListRow } from '../../ui/list';
 import { CountBadge } from '../../ui/Tag';
@@ -28,7 +29,7 @@ interface NavigationItemProps extends Pick<Destination, 'label' | 'icon' | 'coun
 
 function NavigationItem({
   label,
-  icon: Icon,
+  icon,
   countAtom = zeroAtom,
   isCurrent,
   isRail,
@@ -45,7 +46,7 @@ function NavigationItem({
       style={[styles.item, !isRail && layoutStyles.fill]}
     >
       <View style={[styles.icon, isCurrent && { backgroundColor: board.foreground }]}>
-        <Icon color={isCurrent ? board.background : board.foreground} size={22} />
+        <Icon icon={icon} color={isCurrent ? board.background : board.foreground} size={22} />
         <View style={styles.badge}>{count > 0 && <CountBadge count={count} />}</View>
       </View>
       <Text variant="labelSmall" numberOfLines={1} adjustsFontSizeToFit style={{ color: board.foreground }}>

@@ -1,4 +1,4 @@
-import Signpost from 'lucide-react-native/icons/signpost';
+import Signpost from '@lucide/icons/icons/signpost';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/states';
 import { GO_HOME_ACTION } from './navigation';

@@ -1,11 +1,11 @@
+import ChartColumn from '@lucide/icons/icons/chart-column';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
+import Inbox from '@lucide/icons/icons/inbox';
+import Repeat from '@lucide/icons/icons/repeat';
+import Settings from '@lucide/icons/icons/settings';
 import type { Atom } from 'jotai';
-import type { LucideIcon } from 'lucide-react-native';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Inbox from 'lucide-react-native/icons/inbox';
-import Repeat from 'lucide-react-native/icons/repeat';
-import Settings from 'lucide-react-native/icons/settings';
+import type { IconData } from '../../ui/Icon';
 import { unreadCountAtom } from '../notifications/unread';
 import { canOverseeAtom, createPermissionAtom } from './visibility';
 
@@ -14,7 +14,7 @@ export interface Destination {
   /** Another path under which this destination is the current one. */
   relatedPath?: string;
   label: string;
-  icon: LucideIcon;
+  icon: IconData;
   /** Without it, every member sees the destination. */
   isVisibleAtom?: Atom<boolean>;
   countAtom?: Atom<number>;

@@ -1,12 +1,12 @@
+import Lock from '@lucide/icons/icons/lock';
 import type { Permission } from '@trm/domain/members/permissions';
 import { useAtomValue, type Atom } from 'jotai';
-import Lock from 'lucide-react-native/icons/lock';
-import { Suspense, type ComponentType, type ReactNode } from 'react';
-import { EmptyState, LoadingState } from '../../ui/states';
+import type { ComponentType, ReactNode } from 'react';
+import { EmptyState } from '../../ui/states';
 import { GO_HOME_ACTION } from './navigation';
 import { createPermissionAtom } from './visibility';
 
-/** Gates a route, however it is reached. `RouteScreen` may be lazy. */
+/** Gates a route, however it is reached. */
 export function gateScreen(isAllowedAtom: Atom<boolean>, RouteScreen: ComponentType): ComponentType {
   return function GatedScreen(): ReactNode {
     if (!useAtomValue(isAllowedAtom)) {
@@ -19,11 +19,7 @@ export function gateScreen(isAllowedAtom: Atom<boolean>, RouteScreen: ComponentT
         />
       );
     }
-    return (
-      <Suspense fallback={<LoadingState />}>
-        <RouteScreen />
-      </Suspense>
-    );
+    return <RouteScreen />;
   };
 }
 

@@ -1,5 +1,5 @@
+import Store from '@lucide/icons/icons/store';
 import { useAtomValue, useSetAtom } from 'jotai';
-import Store from 'lucide-react-native/icons/store';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../ui/Banner';

@@ -1,13 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
+import Archive from '@lucide/icons/icons/archive';
+import MapPin from '@lucide/icons/icons/map-pin';
+import Plus from '@lucide/icons/icons/plus';
+import UserX from '@lucide/icons/icons/user-x';
 import { isAssignable } from '@trm/domain/members/permissions';
 import type { Site } from '@trm/domain/sites/schemas';
 import { sortBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import Archive from 'lucide-react-native/icons/archive';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import Plus from 'lucide-react-native/icons/plus';
-import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../ui/Button';
 import { ListRow } from '../../ui/list';
@@ -15,6 +14,7 @@ import { formatCount } from '../../ui/locale';
 import { Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
 import { Tag } from '../../ui/Tag';
+import { VirtualList } from '../../ui/VirtualList';
 import { useMemberName } from '../members/member-names';
 import { useRecord } from '../sync/records';
 import { sortedSitesAtom } from './site-options';
@@ -49,11 +49,10 @@ export function SitesScreen(): ReactNode {
         />
       ) : (
         <>
-          <FlashList
+          <VirtualList
             data={sites}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <SiteRow site={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
           />
           <FloatingButton {...NEW_SITE_ACTION} />

@@ -1,4 +1,4 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { FormError, SubmitButton, type FormSubmission } from '../../ui/input-form';

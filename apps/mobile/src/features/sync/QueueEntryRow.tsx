@@ -1,8 +1,8 @@
+import CloudExclamationPoint from '@lucide/icons/icons/cloud-exclamation-point';
 import type { Command } from '@trm/domain/sync/commands';
 import type { QueueEntry } from '@trm/sync/queue-entry';
 import { capitalize, lowerCase } from 'es-toolkit';
 import { router } from 'expo-router';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '../../ui/Banner';
@@ -26,7 +26,7 @@ function RefusalDetails({ entry, reason }: { entry: QueueEntry; reason: string }
   const retryAction = useAction(() => client.retryEntry(entry.id));
   return (
     <Column gap="md" style={{ maxWidth: MAX_CONTENT_WIDTH }}>
-      <Banner tone="warning" icon={CloudAlert} message={reason} />
+      <Banner tone="warning" icon={CloudExclamationPoint} message={reason} />
       <QueuedInput entry={entry} />
       <FormError form={retryAction} />
       <Row wrap>

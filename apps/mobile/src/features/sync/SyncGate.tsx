@@ -11,7 +11,7 @@ import { expireSessionAtom, loseMembershipAtom, sessionAtom, signOutAtom } from 
 import { WelcomeLayout } from '../sign-in/WelcomeLayout';
 import { connectionAtom, syncStateAtom, useSyncClient } from './client';
 import { isCacheUsableAtom } from './records';
-import { SERVER_DATA_KEY } from './server-data';
+import { SERVER_DATA_FILTER } from './server-data';
 
 const MIN_REFETCH_INTERVAL_MS = 2000;
 
@@ -45,13 +45,15 @@ function useRefreshServerData(): void {
   const store = useStore();
   const queryClient = useQueryClient();
   useEffect(() => {
-    const filter = { queryKey: [SERVER_DATA_KEY] };
-    const refetchQueries = throttle(() => void queryClient.invalidateQueries(filter), MIN_REFETCH_INTERVAL_MS);
+    const refetchQueries = throttle(
+      () => void queryClient.invalidateQueries(SERVER_DATA_FILTER),
+      MIN_REFETCH_INTERVAL_MS,
+    );
     const unsubscribe = store.sub(versionAtom, refetchQueries);
     return () => {
       unsubscribe();
       refetchQueries.cancel();
-      queryClient.removeQueries(filter);
+      queryClient.removeQueries(SERVER_DATA_FILTER);
     };
   }, [store, queryClient]);
 }

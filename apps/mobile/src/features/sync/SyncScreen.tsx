@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import CloudCheck from '@lucide/icons/icons/cloud-check';
 import type { QueueEntry } from '@trm/sync/queue-entry';
 import { atom, useAtomValue } from 'jotai';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement, ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -10,6 +9,7 @@ import { ListHeading } from '../../ui/list';
 import { formatCount } from '../../ui/locale';
 import { ActionBar, Screen } from '../../ui/Screen';
 import { EmptyState } from '../../ui/states';
+import { VirtualList } from '../../ui/VirtualList';
 import { parkedEntriesAtom, syncStateAtom, useSyncClient, waitingEntriesAtom } from './client';
 import { QueueEntryRow } from './QueueEntryRow';
 
@@ -72,12 +72,7 @@ export function SyncScreen(): ReactNode {
           message="Work that you do offline waits here until there is a connection."
         />
       ) : (
-        <FlashList
-          data={items}
-          keyExtractor={({ id }) => id}
-          renderItem={renderItem}
-          maintainVisibleContentPosition={{ disabled: true }}
-        />
+        <VirtualList data={items} keyExtractor={({ id }) => id} renderItem={renderItem} />
       )}
     </Screen>
   );

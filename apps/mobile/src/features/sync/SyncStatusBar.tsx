@@ -1,7 +1,7 @@
+import CloudExclamationPoint from '@lucide/icons/icons/cloud-exclamation-point';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { router, usePathname } from 'expo-router';
 import { atom, useAtomValue } from 'jotai';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import type { Action } from '../../ui/Button';
@@ -36,7 +36,7 @@ function ParkedWorkBanner({ parkedCount }: { parkedCount: number }): ReactNode {
   return (
     <Banner
       tone="danger"
-      icon={CloudAlert}
+      icon={CloudExclamationPoint}
       message={`${formatCount(parkedCount, 'change')} could not be sent`}
       action={createOpenSyncAction('See why')}
     />

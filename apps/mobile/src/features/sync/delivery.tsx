@@ -1,10 +1,9 @@
-import type { QueueEntry } from '@trm/sync/queue-entry';
-import { isEqual } from 'es-toolkit';
-import { useAtomValue } from 'jotai';
-import { selectAtom } from 'jotai/utils';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useMemo, type ReactNode } from 'react';
+import CloudExclamationPoint from '@lucide/icons/icons/cloud-exclamation-point';
+import CloudUpload from '@lucide/icons/icons/cloud-upload';
+import { isSent, type QueueEntry } from '@trm/sync/queue-entry';
+import { groupBy } from 'es-toolkit';
+import { atom, useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Column, Row } from '../../ui/layout';
 import { Section } from '../../ui/Screen';
@@ -13,25 +12,22 @@ import { parkedEntriesAtom, queueAtom, useSyncClient } from './client';
 import { DiscardEntryButton } from './DiscardEntryButton';
 import { QueuedInput } from './QueuedInput';
 
+const unconfirmedEntriesAtom = atom((get) =>
+  groupBy(
+    get(queueAtom).filter((entry) => !isSent(entry)),
+    ({ command }) => command.recordId,
+  ),
+);
+
 /** The oldest command on `recordId` that the server has not confirmed. */
 function useUnconfirmedEntry(recordId: string): QueueEntry | undefined {
-  return useAtomValue(
-    useMemo(
-      () =>
-        selectAtom(
-          queueAtom,
-          (queue) => queue.find(({ command, delivery }) => command.recordId === recordId && delivery.state !== 'sent'),
-          isEqual,
-        ),
-      [recordId],
-    ),
-  );
+  return useAtomValue(unconfirmedEntriesAtom)[recordId]?.[0];
 }
 
 export function DeliveryTag({ recordId }: { recordId: string }): ReactNode {
   const entry = useUnconfirmedEntry(recordId);
   if (!entry) return null;
-  if (entry.delivery.state === 'parked') return <Tag label="Not sent" icon={CloudAlert} tone="danger" />;
+  if (entry.delivery.state === 'parked') return <Tag label="Not sent" icon={CloudExclamationPoint} tone="danger" />;
   return <Tag label="Waiting to send" icon={CloudUpload} tone="neutral" />;
 }
 

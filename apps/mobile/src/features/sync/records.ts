@@ -3,7 +3,6 @@ import type { Member } from '@trm/domain/members/schemas';
 import type { Organisation } from '@trm/domain/organisations/schemas';
 import { RECORD_KINDS, type RecordKind, type RecordsByKind, type RecordTables } from '@trm/domain/sync/records';
 import { atom, useAtomValue, type Atom } from 'jotai';
-import { useMemo } from 'react';
 import { sessionAtom } from '../sign-in/session';
 import { syncStateAtom } from './client';
 
@@ -37,14 +36,9 @@ export function useTable<Kind extends RecordKind>(kind: Kind): RecordTables[Kind
   return useAtomValue<RecordTables[Kind]>(tableAtoms[kind]);
 }
 
-/** Renders again only when this one record changes. */
 export function useRecord<Kind extends RecordKind>(kind: Kind, id: string | null): RecordsByKind[Kind] | undefined {
-  return useAtomValue(
-    useMemo(
-      () => atom((get) => (id === null ? undefined : get<RecordTables[Kind]>(tableAtoms[kind]).get(id))),
-      [kind, id],
-    ),
-  );
+  const table: ReadonlyMap<string, RecordsByKind[Kind]> = useTable(kind);
+  return id === null ? undefined : table.get(id);
 }
 
 /** The signed-in member. */

@@ -1,16 +1,21 @@
 import { useInfiniteQuery, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { ProblemError } from '@trm/domain/errors';
 import { createPageSchema } from '@trm/domain/pagination';
-import { recordSchemas, type RecordKind, type RecordsByKind, type SyncedRecord } from '@trm/domain/sync/records';
+import { recordSchemas } from '@trm/domain/sync/record-schemas';
+import type { RecordKind, RecordsByKind, SyncedRecord } from '@trm/domain/sync/records';
 import type { ApiRequest, QueryParameters } from '@trm/sync/api-client';
 import { atom, useAtomValue } from 'jotai';
-import { useCallback, useLayoutEffect, useMemo } from 'react';
+import { use, useCallback, useLayoutEffect, useMemo } from 'react';
 import type { z } from 'zod';
+import { IsPanelSelectedContext } from '../../ui/TabPanel';
 import { syncStateAtom, useSyncClient } from './client';
 import { useRecord } from './records';
 
-/** The first element of every query key here. `SyncGate` invalidates these when the feed brings a change. */
+/** The first element of the key of every query that reads from the server. */
 export const SERVER_DATA_KEY = 'server-data';
+
+/** `SyncGate` invalidates these queries when the feed brings a change. */
+export const SERVER_DATA_FILTER = { queryKey: [SERVER_DATA_KEY] };
 
 interface ServerQuery<Body> {
   /** Relative to `/orgs/{orgId}`. */
@@ -27,6 +32,8 @@ export function useServerQuery<Body>({ path, query, schema, enabled }: ServerQue
     queryKey: [SERVER_DATA_KEY, api.buildUrl(path, query)],
     queryFn: () => api.request({ path, query, schema }),
     enabled,
+    // A hidden tab fetches nothing until it is selected again.
+    subscribed: use(IsPanelSelectedContext),
   });
 }
 
@@ -51,6 +58,7 @@ export function useServerList<Item>({ path, query, schema, enabled = true }: Ser
       initialPageParam: '',
       getNextPageParam: (page) => page.nextCursor,
       enabled,
+      subscribed: use(IsPanelSelectedContext),
     });
   return {
     items: useMemo(() => (enabled && data ? data.pages.flatMap((page) => page.items) : []), [data, enabled]),
@@ -103,7 +111,7 @@ export function useOnlineWrite(): <Body>(request: ApiRequest<Body>) => Promise<B
     async (request) => {
       const body = await client.api.request(request);
       await client.pullNow();
-      void queryClient.invalidateQueries({ queryKey: [SERVER_DATA_KEY] });
+      void queryClient.invalidateQueries(SERVER_DATA_FILTER);
       return body;
     },
     [client, queryClient],

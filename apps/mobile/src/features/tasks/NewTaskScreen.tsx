@@ -1,10 +1,10 @@
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import { isSentToMany } from '@trm/domain/schedules/task-draft';
 import type { CreateTaskInput } from '@trm/domain/tasks/schemas';
 import { addDays } from 'date-fns/addDays';
 import { setHours } from 'date-fns/setHours';
 import { startOfToday } from 'date-fns/startOfToday';
 import { router, useLocalSearchParams } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { RadioField } from '../../ui/choices';

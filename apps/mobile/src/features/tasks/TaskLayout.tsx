@@ -1,32 +1,25 @@
+import Undo2 from '@lucide/icons/icons/undo-2';
 import { canPerformTaskAction } from '@trm/domain/tasks/permissions';
 import type { Task } from '@trm/domain/tasks/schemas';
 import { capitalize } from 'es-toolkit';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Fact, Facts } from '../../ui/Facts';
 import { Column } from '../../ui/layout';
 import { formatInstant } from '../../ui/locale';
 import { useNow } from '../../ui/now';
-import { Screen, Section } from '../../ui/Screen';
+import { Screen, Section, type ScreenProps } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import type { PinnedForm } from '../forms/use-pinned-form';
 import { Timeline } from '../history/Timeline';
 import { useMemberName } from '../members/member-names';
-import { LeaveWarning } from '../requests/leave/LeaveWarning';
 import { useMarkRecordRead } from '../notifications/use-mark-record-read';
+import { LeaveWarning } from '../requests/leave/LeaveWarning';
 import { RefusalBanner } from '../sync/delivery';
 import { useActor, useRecord } from '../sync/records';
 import { EditTaskDialog } from './EditTaskDialog';
 import { CancelTasksDialog, ReassignTasksDialog } from './task-dialogs';
 import { TaskTags, useIsUnassigned } from './TaskTags';
-
-export interface TaskViewProps {
-  task: Task;
-  form: PinnedForm;
-  onBack: (() => void) | null;
-}
 
 function TaskHeading({ task }: { task: Task }): ReactNode {
   const site = useRecord('site', task.siteId);
@@ -47,13 +40,12 @@ function TaskHeading({ task }: { task: Task }): ReactNode {
   );
 }
 
+interface TaskLayoutProps extends Pick<ScreenProps, 'scrollKey' | 'onBack' | 'footer' | 'children'> {
+  task: Task;
+}
+
 /** What every view of a task shows. `children` are its form or its answers. */
-export function TaskLayout({
-  task,
-  onBack,
-  footer,
-  children,
-}: PropsWithChildren<Omit<TaskViewProps, 'form'> & { footer: ReactNode }>): ReactNode {
+export function TaskLayout({ task, children, ...screenProps }: TaskLayoutProps): ReactNode {
   const actor = useActor();
   const isUnassigned = useIsUnassigned(task);
   useMarkRecordRead(task.id);
@@ -65,9 +57,8 @@ export function TaskLayout({
 
   return (
     <Screen
+      {...screenProps}
       title="Task"
-      onBack={onBack}
-      footer={footer}
       headerActions={
         <>
           {canEdit && <Button variant="text" label="Edit" onPress={() => setOpenDialog('edit')} />}
@@ -78,7 +69,7 @@ export function TaskLayout({
         </>
       }
     >
-      <RefusalBanner recordId={task.id} />
+      <RefusalBanner key={task.id} recordId={task.id} />
       <TaskHeading task={task} />
       {isUnassigned && canEdit && (
         <Banner tone="warning" message="The assignee can no longer do this task. Reassign it to somebody who can." />

@@ -1,4 +1,3 @@
-import { canPerformTaskAction } from '@trm/domain/tasks/permissions';
 import type { TaskSummary } from '@trm/domain/tasks/schemas';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -9,10 +8,8 @@ import { goBack, Screen } from '../../ui/Screen';
 import { ErrorState, LoadingState } from '../../ui/states';
 import { usePinnedForm } from '../forms/use-pinned-form';
 import { RefusalBanner, RefusedAnswers } from '../sync/delivery';
-import { useActor } from '../sync/records';
 import { useLoadedRecord } from '../sync/server-data';
-import { CompleteTaskView } from './CompleteTaskView';
-import { ReviewTaskView } from './ReviewTaskView';
+import { TaskView } from './TaskView';
 import { UnsentDraft } from './UnsentDraft';
 import { useRefusedTask } from './use-refused-task';
 
@@ -22,7 +19,7 @@ export function getTaskHref(taskId: string): string {
 
 interface MissingTaskProps {
   taskId: string;
-  /** The task as it was shown before it left the cache, as on reassignment. */
+  /** The task that was shown last. It is this one if this one has left the cache, as on reassignment. */
   lastShownTask: TaskSummary | undefined;
   error: Error | null;
   retry: () => void;
@@ -42,13 +39,13 @@ function MissingTask({ taskId, lastShownTask, error, retry }: MissingTaskProps):
   return (
     <>
       <ErrorState error={error} onRetry={retry} />
-      {lastShownTask && <UnsentDraft task={lastShownTask} />}
+      {lastShownTask?.id === taskId && <UnsentDraft task={lastShownTask} />}
     </>
   );
 }
 
+/** Needs no `key`: it can go from one task to the next. */
 export function TaskDetail({ taskId, onBack }: { taskId: string; onBack: (() => void) | null }): ReactNode {
-  const actor = useActor();
   const loadedTask = useLoadedRecord('task', taskId, `/tasks/${encodeURIComponent(taskId)}`);
   const loadedForm = usePinnedForm(loadedTask.record);
   const task = loadedTask.record;
@@ -70,11 +67,7 @@ export function TaskDetail({ taskId, onBack }: { taskId: string; onBack: (() => 
   }
   return (
     <View role="region" aria-label="Task" style={layoutStyles.fill}>
-      {canPerformTaskAction(actor, task, 'submit') ? (
-        <CompleteTaskView key={`${task.id}/${task.attempt}`} task={task} form={form} onBack={onBack} />
-      ) : (
-        <ReviewTaskView task={task} form={form} onBack={onBack} />
-      )}
+      <TaskView task={task} form={form} onBack={onBack} />
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { canPerformTaskAction } from '@trm/domain/tasks/permissions';
 import type { Task } from '@trm/domain/tasks/schemas';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
@@ -7,15 +6,14 @@ import { GuardedActionBar } from '../../ui/GuardedActionBar';
 import { FormError, SubmitButton, useAction } from '../../ui/input-form';
 import { Section } from '../../ui/Screen';
 import { ResponseView } from '../forms/ResponseView';
+import type { PinnedForm } from '../forms/use-pinned-form';
 import { CommentDialog } from '../history/CommentDialog';
-import { useActor } from '../sync/records';
-import { TaskLayout, type TaskViewProps } from './TaskLayout';
-import { UnsentDraft } from './UnsentDraft';
 import { useTaskDispatch } from './use-task-dispatch';
 
 const EMPTY_RESPONSE = { values: {}, notes: {}, flaggedFieldIds: [] };
 
-function Attempts({ task, form }: Omit<TaskViewProps, 'onBack'>): ReactNode {
+/** The answers of each attempt, read-only, starting with the latest. */
+export function Attempts({ task, form }: { task: Task; form: PinnedForm }): ReactNode {
   const [shownAttempt, setShownAttempt] = useState(task.attempt);
   const response = task.attempts.find(({ attempt }) => attempt === shownAttempt);
   const options = task.attempts.map(({ attempt }) => ({ value: attempt, label: `Attempt ${attempt}` }));
@@ -29,7 +27,7 @@ function Attempts({ task, form }: Omit<TaskViewProps, 'onBack'>): ReactNode {
   );
 }
 
-function ReviewActionBar({ task }: { task: Task }): ReactNode {
+export function ReviewActionBar({ task }: { task: Task }): ReactNode {
   const { attempt } = task;
   const dispatchAction = useTaskDispatch();
   const [isReturning, setIsReturning] = useState(false);
@@ -48,16 +46,5 @@ function ReviewActionBar({ task }: { task: Task }): ReactNode {
         />
       )}
     </GuardedActionBar>
-  );
-}
-
-/** A task with its answers read-only, and Accept and Return for whoever reviews it. */
-export function ReviewTaskView({ task, form, onBack }: TaskViewProps): ReactNode {
-  const canReview = canPerformTaskAction(useActor(), task, 'accept');
-  return (
-    <TaskLayout task={task} onBack={onBack} footer={canReview && <ReviewActionBar key={task.attempt} task={task} />}>
-      {form.fields.length > 0 && <Attempts key={task.attempt} task={task} form={form} />}
-      {task.status === 'cancelled' && <UnsentDraft task={task} />}
-    </TaskLayout>
   );
 }

@@ -1,6 +1,6 @@
-import { lazy } from 'react';
+import { createLazyScreen } from '../../../features/shell/lazy-screen';
 import { requirePermission } from '../../../features/shell/require-permission';
 
-const BatchScreen = lazy(() => import('../../../features/imports/batches/BatchScreen'));
+const BatchScreen = createLazyScreen('BatchScreen', () => import('../../../features/imports/batches/BatchScreen'));
 
 export default requirePermission('reviewTasks', BatchScreen);

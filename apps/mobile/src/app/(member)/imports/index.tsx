@@ -1,6 +1,9 @@
-import { lazy } from 'react';
+import { createLazyScreen } from '../../../features/shell/lazy-screen';
 import { requirePermission } from '../../../features/shell/require-permission';
 
-const ImportsScreen = lazy(() => import('../../../features/imports/batches/ImportsScreen'));
+const ImportsScreen = createLazyScreen(
+  'ImportsScreen',
+  () => import('../../../features/imports/batches/ImportsScreen'),
+);
 
 export default requirePermission('reviewTasks', ImportsScreen);

@@ -1,6 +1,6 @@
-import { lazy } from 'react';
+import { createLazyScreen } from '../../../features/shell/lazy-screen';
 import { requirePermission } from '../../../features/shell/require-permission';
 
-const WizardScreen = lazy(() => import('../../../features/imports/wizard/WizardScreen'));
+const WizardScreen = createLazyScreen('WizardScreen', () => import('../../../features/imports/wizard/WizardScreen'));
 
 export default requirePermission('createTasks', WizardScreen);

@@ -1,11 +1,12 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import Trash from 'lucide-react-native/icons/trash';
+import ArrowDown from '@lucide/icons/icons/arrow-down';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import GripVertical from '@lucide/icons/icons/grip-vertical';
+import Trash from '@lucide/icons/icons/trash';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Button, IconButton } from '../../../ui/Button';
+import { Icon } from '../../../ui/Icon';
 import { Column, layoutStyles, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { CORNER_RADIUS, SPACE, TOUCH_TARGET, useAppTheme } from '../../../ui/theme';
@@ -45,7 +46,7 @@ export function FieldCard({
       <View style={layoutStyles.row}>
         <Sortable.Handle>
           <View role="img" aria-label={`Drag ${name}`} style={styles.handle}>
-            <GripVertical color={colors.onSurfaceVariant} size={22} />
+            <Icon icon={GripVertical} color={colors.onSurfaceVariant} size={22} />
           </View>
         </Sortable.Handle>
         <Touchable aria-expanded={isExpanded} onPress={onToggle} style={styles.summary}>

@@ -1,6 +1,6 @@
+import Plus from '@lucide/icons/icons/plus';
 import type { FieldErrors } from '@trm/domain/errors';
 import { FIELD_TYPES, type FieldType } from '@trm/domain/forms/schemas';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import Sortable from 'react-native-sortables';
 import { Button } from '../../../ui/Button';

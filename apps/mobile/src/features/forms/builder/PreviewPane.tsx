@@ -1,5 +1,5 @@
+import Eye from '@lucide/icons/icons/eye';
 import { formFieldSchema } from '@trm/domain/forms/schemas';
-import Eye from 'lucide-react-native/icons/eye';
 import { useDeferredValue, useMemo, useRef, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import { ActionBar, Screen } from '../../../ui/Screen';

@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
+import Archive from '@lucide/icons/icons/archive';
+import ListChecks from '@lucide/icons/icons/list-checks';
 import type { Template } from '@trm/domain/forms/schemas';
 import { sortBy } from 'es-toolkit';
-import Archive from 'lucide-react-native/icons/archive';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/Button';
 import { ListRow } from '../../../ui/list';
 import { formatCount } from '../../../ui/locale';
 import { Tag } from '../../../ui/Tag';
+import { VirtualList } from '../../../ui/VirtualList';
 
 interface TemplateListProps {
   templates: readonly Template[];
@@ -17,10 +17,9 @@ interface TemplateListProps {
 /** Lists `templates` with the archived ones last. */
 export function TemplateList({ templates, onOpen }: TemplateListProps): ReactNode {
   return (
-    <FlashList
+    <VirtualList
       data={sortBy(templates, ['archived'])}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
       renderItem={({ item: template }) => (
         <ListRow

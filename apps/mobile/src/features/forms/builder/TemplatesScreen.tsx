@@ -1,8 +1,8 @@
+import ListChecks from '@lucide/icons/icons/list-checks';
+import Plus from '@lucide/icons/icons/plus';
+import Table from '@lucide/icons/icons/table';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
-import Table from 'lucide-react-native/icons/table';
 import type { ReactNode } from 'react';
 import { Button, FloatingButton } from '../../../ui/Button';
 import { Screen } from '../../../ui/Screen';

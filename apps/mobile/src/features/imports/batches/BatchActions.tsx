@@ -1,9 +1,9 @@
+import Ban from '@lucide/icons/icons/ban';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Table from '@lucide/icons/icons/table';
 import { importBatchSchema, type ImportBatch } from '@trm/domain/imports/schemas';
 import { FINISHED_STATUSES } from '@trm/domain/tasks/status';
 import { router } from 'expo-router';
-import Ban from 'lucide-react-native/icons/ban';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui/Button';
 import { ConfirmDialog } from '../../../ui/ConfirmDialog';

@@ -1,17 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ErrorRow } from '@trm/domain/imports/schemas';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Column, layoutStyles } from '../../../ui/layout';
 import { ListHeading, ListRow } from '../../../ui/list';
 import { Text } from '../../../ui/Text';
+import { VirtualList } from '../../../ui/VirtualList';
 
 /** `children` scroll with the list, above it. */
 export function ErrorRowList({ errorRows, children }: PropsWithChildren<{ errorRows: ErrorRow[] }>): ReactNode {
   return (
-    <FlashList
+    <VirtualList
       data={errorRows}
       keyExtractor={({ row }) => String(row)}
-      maintainVisibleContentPosition={{ disabled: true }}
       tabIndex={0}
       ListHeaderComponent={
         <>

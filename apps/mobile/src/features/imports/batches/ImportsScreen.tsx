@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
+import CirclePause from '@lucide/icons/icons/circle-pause';
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
+import Plus from '@lucide/icons/icons/plus';
 import { importBatchSchema, type ImportBatch } from '@trm/domain/imports/schemas';
 import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CirclePause from 'lucide-react-native/icons/circle-pause';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../../ui/Button';
 import { Row } from '../../../ui/layout';
@@ -15,6 +14,7 @@ import { useNow } from '../../../ui/now';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states';
 import { Tag } from '../../../ui/Tag';
+import { VirtualList } from '../../../ui/VirtualList';
 import { useIsOffline } from '../../sync/client';
 import { NeedsConnectionBanner } from '../../sync/OnlineActionBar';
 import { usePermission } from '../../sync/records';
@@ -38,7 +38,7 @@ function BatchRow({ batch, openId, onOpen }: ListSelection & { batch: ImportBatc
       <Row wrap gap="xs">
         {pendingCount > 0 && <Tag label="Not finished" icon={CirclePause} tone="warning" />}
         {errorRows.length > 0 && (
-          <Tag label={formatCount(errorRows.length, 'error')} icon={CircleAlert} tone="danger" />
+          <Tag label={formatCount(errorRows.length, 'error')} icon={CircleExclamationPoint} tone="danger" />
         )}
       </Row>
     </ListRow>
@@ -53,11 +53,10 @@ export default function ImportsScreen(): ReactNode {
 
   const renderList = (selection: ListSelection): ReactNode => (
     <>
-      <FlashList
+      <VirtualList
         data={batches.items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <BatchRow batch={item} {...selection} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
         ListFooterComponent={isOffline ? null : <ServerListFooter list={batches} />}
       />
@@ -79,7 +78,7 @@ export default function ImportsScreen(): ReactNode {
         <ListDetail
           getDetailHref={getBatchHref}
           renderList={renderList}
-          renderDetail={(batchId) => <BatchDetail batchId={batchId} onBack={null} />}
+          renderDetail={(batchId) => <BatchDetail key={batchId} batchId={batchId} onBack={null} />}
           placeholder={
             <EmptyState
               icon={FileSpreadsheet}

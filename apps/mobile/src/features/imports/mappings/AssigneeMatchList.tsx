@@ -1,6 +1,6 @@
+import X from '@lucide/icons/icons/x';
 import type { Mapping } from '@trm/domain/imports/mapping';
 import { without } from 'es-toolkit';
-import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../../ui/Button';
 import { FieldFrame } from '../../../ui/FieldFrame';

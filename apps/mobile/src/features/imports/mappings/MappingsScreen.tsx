@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
+import Columns3 from '@lucide/icons/icons/columns-3';
 import { listUsedColumns } from '@trm/domain/imports/columns';
 import { router } from 'expo-router';
-import Columns3 from 'lucide-react-native/icons/columns-3';
 import type { ReactNode } from 'react';
 import { ListRow } from '../../../ui/list';
 import { Screen } from '../../../ui/Screen';
 import { EmptyState } from '../../../ui/states';
+import { VirtualList } from '../../../ui/VirtualList';
 import { ServerListFooter } from '../../sync/ServerListFooter';
 import { useSavedMappings } from './saved-mappings';
 
@@ -22,10 +22,9 @@ export default function MappingsScreen(): ReactNode {
           action={{ label: 'New import', onPress: () => router.push('/imports/new') }}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={[...items].sort((left, right) => left.name.localeCompare(right.name))}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListFooterComponent={<ServerListFooter list={savedMappings} />}
           renderItem={({ item }) => (
             <ListRow

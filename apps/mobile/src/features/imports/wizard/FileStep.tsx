@@ -1,6 +1,6 @@
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
 import { useMutation } from '@tanstack/react-query';
 import type { Mapping } from '@trm/domain/imports/mapping';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';

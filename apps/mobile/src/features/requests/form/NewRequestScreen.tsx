@@ -1,6 +1,6 @@
+import Stamp from '@lucide/icons/icons/stamp';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import Stamp from 'lucide-react-native/icons/stamp';
 import { useState, type ReactNode } from 'react';
 import { v4 as createRandomId } from 'uuid';
 import { RadioField } from '../../../ui/choices';

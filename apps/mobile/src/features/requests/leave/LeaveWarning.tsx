@@ -1,4 +1,4 @@
-import TreePalm from 'lucide-react-native/icons/tree-palm';
+import TreePalm from '@lucide/icons/icons/tree-palm';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../ui/Banner';
 import { useTable } from '../../sync/records';

@@ -1,6 +1,6 @@
+import Stamp from '@lucide/icons/icons/stamp';
 import { REQUEST_STATUSES, requestSchema } from '@trm/domain/requests/schemas';
 import { useLocalSearchParams } from 'expo-router';
-import Stamp from 'lucide-react-native/icons/stamp';
 import { useState, type ReactNode } from 'react';
 import type { ListSelection } from '../../../ui/ListDetail';
 import { useNow } from '../../../ui/now';

@@ -1,10 +1,10 @@
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import Plus from '@lucide/icons/icons/plus';
+import Send from '@lucide/icons/icons/send';
 import { isPending } from '@trm/domain/requests/transitions';
 import { partition } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Plus from 'lucide-react-native/icons/plus';
-import Send from 'lucide-react-native/icons/send';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button, FloatingButton } from '../../../ui/Button';
 import type { ListSelection } from '../../../ui/ListDetail';

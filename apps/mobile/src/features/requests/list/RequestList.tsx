@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
+import Search from '@lucide/icons/icons/search';
 import type { ApprovalRequest } from '@trm/domain/requests/schemas';
 import { isEqual } from 'es-toolkit';
-import Search from 'lucide-react-native/icons/search';
 import type { ReactElement, ReactNode } from 'react';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../ui/Button';
 import { DayRangeFilter } from '../../../ui/DayRangeFilter';
@@ -10,6 +9,7 @@ import { ListHeading } from '../../../ui/list';
 import type { ListSelection } from '../../../ui/ListDetail';
 import { FilterSelect } from '../../../ui/SelectField';
 import { EmptyState } from '../../../ui/states';
+import { VirtualList } from '../../../ui/VirtualList';
 import type { ServerList } from '../../sync/server-data';
 import { ServerListFooter } from '../../sync/ServerListFooter';
 import type { RefusedRequest } from '../refused-requests';
@@ -73,13 +73,11 @@ export function RequestList(props: RequestListProps): ReactNode {
         />
       )}
       {!isEmpty && (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={({ id }) => id}
           getItemType={(item) => ('heading' in item ? 'heading' : 'request')}
           renderItem={renderItem}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
           onEndReached={serverList.loadMore}
           ListFooterComponent={<ServerListFooter list={serverList} />}

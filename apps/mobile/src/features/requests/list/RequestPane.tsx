@@ -1,4 +1,4 @@
-import Stamp from 'lucide-react-native/icons/stamp';
+import Stamp from '@lucide/icons/icons/stamp';
 import type { ReactNode } from 'react';
 import { ListDetail, type ListSelection } from '../../../ui/ListDetail';
 import { EmptyState } from '../../../ui/states';
@@ -9,7 +9,7 @@ export function RequestPane({ renderList }: { renderList: (selection: ListSelect
     <ListDetail
       getDetailHref={getRequestHref}
       renderList={renderList}
-      renderDetail={(requestId) => <RequestDetail requestId={requestId} onBack={null} />}
+      renderDetail={(requestId) => <RequestDetail key={requestId} requestId={requestId} onBack={null} />}
       placeholder={
         <EmptyState icon={Stamp} title="No request open" message="Choose a request from the list to see it here." />
       }

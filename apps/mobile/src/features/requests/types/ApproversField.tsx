@@ -1,10 +1,10 @@
+import ArrowDown from '@lucide/icons/icons/arrow-down';
+import ArrowUp from '@lucide/icons/icons/arrow-up';
+import UserPlus from '@lucide/icons/icons/user-plus';
+import X from '@lucide/icons/icons/x';
 import { isEligibleApprover } from '@trm/domain/requests/routing';
 import { without } from 'es-toolkit';
 import { useAtomValue } from 'jotai';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../ui/Button';

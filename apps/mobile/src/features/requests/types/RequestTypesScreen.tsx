@@ -1,16 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
+import Archive from '@lucide/icons/icons/archive';
+import Plus from '@lucide/icons/icons/plus';
+import Stamp from '@lucide/icons/icons/stamp';
 import type { RequestType } from '@trm/domain/requests/request-types';
 import { isEligibleApprover } from '@trm/domain/requests/routing';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import Archive from 'lucide-react-native/icons/archive';
-import Plus from 'lucide-react-native/icons/plus';
-import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactNode } from 'react';
 import { FLOATING_BUTTON_CLEARANCE, FloatingButton } from '../../../ui/Button';
 import { ListRow } from '../../../ui/list';
 import { Screen } from '../../../ui/Screen';
 import { Tag } from '../../../ui/Tag';
+import { VirtualList } from '../../../ui/VirtualList';
 import { useTable } from '../../sync/records';
 import { sortedRequestTypesAtom } from './request-types';
 
@@ -32,11 +32,10 @@ function RequestTypeRow({ requestType: { id, name, approverIds, archived } }: { 
 export function RequestTypesScreen(): ReactNode {
   return (
     <Screen title="Request types" layout="fill">
-      <FlashList
+      <VirtualList
         data={useAtomValue(sortedRequestTypesAtom)}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <RequestTypeRow requestType={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
       />
       <FloatingButton label="New request type" icon={Plus} onPress={() => router.push('/settings/request-types/new')} />

@@ -1,8 +1,9 @@
+import Flag from '@lucide/icons/icons/flag';
 import { findColumnAnswer } from '@trm/domain/results/columns';
 import type { AnswerColumn, ResultRow } from '@trm/domain/results/schemas';
-import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon } from '../../../ui/Icon';
 import { Row } from '../../../ui/layout';
 import { Text } from '../../../ui/Text';
 import { TOUCH_TARGET, useAppTheme } from '../../../ui/theme';
@@ -46,7 +47,7 @@ export function AnswerCell({ row, column }: { row: ResultRow; column: AnswerColu
       <Row gap="xs">
         {isFlagged && (
           <View accessible role="img" aria-label="Flagged">
-            <Flag color={warning.foreground} size={16} />
+            <Icon icon={Flag} color={warning.foreground} size={16} />
           </View>
         )}
         <Text

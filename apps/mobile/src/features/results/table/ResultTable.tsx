@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { AnswerColumn, ResultRow } from '@trm/domain/results/schemas';
 import type { ReactNode } from 'react';
 import { Animated, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../../../ui/Text';
+import { VirtualList } from '../../../ui/VirtualList';
 import type { ServerList } from '../../sync/server-data';
 import { ServerListFooter } from '../../sync/ServerListFooter';
 import { ResultTableRow } from './ResultTableRow';
@@ -42,14 +42,12 @@ export function ResultTable({ columns, rows, canAccept, onAccept }: ResultTableP
             <HeaderCell label={label} style={type === 'number' && cellStyles.numeric} />
           )}
         />
-        <FlashList
+        <VirtualList
           data={rows.items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <ResultTableRow row={item} layout={layout} onAccept={canAccept(item) ? onAccept : undefined} />
           )}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={rows.loadMore}
           ListFooterComponent={
             <View role="row">

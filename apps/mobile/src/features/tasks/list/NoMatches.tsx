@@ -1,4 +1,4 @@
-import Search from 'lucide-react-native/icons/search';
+import Search from '@lucide/icons/icons/search';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../ui/states';
 

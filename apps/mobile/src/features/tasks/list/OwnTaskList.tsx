@@ -1,9 +1,9 @@
+import ClipboardCheck from '@lucide/icons/icons/clipboard-check';
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import Plus from '@lucide/icons/icons/plus';
 import type { TaskSummary } from '@trm/domain/tasks/schemas';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { FloatingButton } from '../../../ui/Button';
 import { useNow } from '../../../ui/now';

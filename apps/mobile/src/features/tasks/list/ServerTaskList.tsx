@@ -1,6 +1,6 @@
+import ClipboardList from '@lucide/icons/icons/clipboard-list';
+import CloudOff from '@lucide/icons/icons/cloud-off';
 import type { TaskFilter } from '@trm/domain/tasks/schemas';
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { formatCount } from '../../../ui/locale';
 import { useNow } from '../../../ui/now';

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { TaskSummary } from '@trm/domain/tasks/schemas';
 import { xor } from 'es-toolkit';
 import { use, useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Button, FLOATING_BUTTON_CLEARANCE } from '../../../ui/Button';
 import { ListHeading } from '../../../ui/list';
 import { Text } from '../../../ui/Text';
+import { VirtualList } from '../../../ui/VirtualList';
 import { GroupRow } from '../../groups/GroupRow';
 import type { ServerList } from '../../sync/server-data';
 import { ServerListFooter } from '../../sync/ServerListFooter';
@@ -13,9 +13,6 @@ import { OpenTaskIdContext } from './open-task';
 import type { TaskListItem } from './sections';
 import { TaskFilterBar, type FilterControls } from './TaskFilterBar';
 import { TaskRow, type TaskRowProps, type TaskRowVariant } from './TaskRow';
-
-/** FlashList's default on a device. On the web it would render twice as many rows outside the window. */
-const DRAW_DISTANCE = 250;
 
 interface TaskListProps {
   tasks: readonly TaskSummary[];
@@ -91,14 +88,11 @@ export function TaskList(props: TaskListProps): ReactNode {
       {isEmpty ? (
         props.emptyState
       ) : (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={({ id }) => id}
           getItemType={({ type }) => type}
           renderItem={renderItem}
-          drawDistance={DRAW_DISTANCE}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_CLEARANCE }}
           onEndReached={serverList.loadMore}
           ListFooterComponent={<ServerListFooter list={serverList} />}

@@ -1,5 +1,5 @@
+import ClipboardPen from '@lucide/icons/icons/clipboard-pen';
 import type { TaskFilter } from '@trm/domain/tasks/schemas';
-import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import type { ReactNode } from 'react';
 import { ListDetail, type ListSelection } from '../../../ui/ListDetail';
 import { EmptyState } from '../../../ui/states';

@@ -40,19 +40,22 @@ export function useFilteredTasks(party: TaskParty, filter: TaskFilter): Filtered
   // Deferred, so that the open task shows a change before thousands of rows are sorted again.
   const cachedTasks = useDeferredValue(useAtomValue(ownTasksAtoms[party]));
 
-  const finishedStatuses = intersection(FINISHED_STATUSES, filter.status ?? FINISHED_STATUSES);
+  // Deferred, so that the cached matches show before a request is sent.
+  const serverFilter = useDeferredValue(filter);
+  const finishedStatuses = intersection(FINISHED_STATUSES, serverFilter.status ?? FINISHED_STATUSES);
   // Rounded up to a day, so that the query stays the same and overlaps the cache rather than leaving a gap.
   const updatedBefore = addMilliseconds(startOfDay(now).toISOString(), 2 * DAY_MS - CACHE_RETENTION_MS);
   const olderTasks = useServerList({
     path: '/tasks',
-    query: { ...filter, [party]: actor.id, status: finishedStatuses, updatedBefore, order: 'desc' },
+    query: { ...serverFilter, [party]: actor.id, status: finishedStatuses, updatedBefore, order: 'desc' },
     schema: taskSummarySchema,
     enabled: finishedStatuses.length > 0 && !isOffline,
   });
 
   const tasks = useMemo(() => {
     const matches: TaskSummary[] = cachedTasks.filter(createTaskMatcher(filter, now));
-    return olderTasks.items.length === 0 ? matches : uniqBy([...matches, ...olderTasks.items], ({ id }) => id);
-  }, [cachedTasks, olderTasks.items, filter, now]);
+    const hasOlderMatches = serverFilter === filter && olderTasks.items.length > 0;
+    return hasOlderMatches ? uniqBy([...matches, ...olderTasks.items], ({ id }) => id) : matches;
+  }, [cachedTasks, olderTasks.items, filter, serverFilter, now]);
   return { tasks, olderTasks };
 }

@@ -1,3 +1,4 @@
+import { compareByDueTime } from '@trm/domain/tasks/ordering';
 import type { TaskSummary } from '@trm/domain/tasks/schemas';
 import { isFinished, isOverdue } from '@trm/domain/tasks/status';
 import { addDays } from 'date-fns/addDays';
@@ -19,11 +20,6 @@ export type TaskListItem = TaskListRow | { type: 'heading'; id: SectionTitle; co
 
 export function toTaskRow(task: TaskSummary): TaskListRow {
   return { type: 'task', id: task.id, task };
-}
-
-function compareByDueTime(left: TaskSummary, right: TaskSummary): number {
-  if (left.dueAt !== right.dueAt) return left.dueAt < right.dueAt ? -1 : 1;
-  return left.id < right.id ? -1 : 1;
 }
 
 function groupBySection(tasks: readonly TaskSummary[], now: string): Partial<Record<SectionTitle, TaskSummary[]>> {

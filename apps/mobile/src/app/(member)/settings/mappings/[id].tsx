@@ -1,6 +1,9 @@
-import { lazy } from 'react';
+import { createLazyScreen } from '../../../../features/shell/lazy-screen';
 import { requirePermission } from '../../../../features/shell/require-permission';
 
-const MappingScreen = lazy(() => import('../../../../features/imports/mappings/MappingScreen'));
+const MappingScreen = createLazyScreen(
+  'MappingScreen',
+  () => import('../../../../features/imports/mappings/MappingScreen'),
+);
 
 export default requirePermission('createTasks', MappingScreen);

@@ -1,6 +1,9 @@
-import { lazy } from 'react';
+import { createLazyScreen } from '../../../../features/shell/lazy-screen';
 import { requirePermission } from '../../../../features/shell/require-permission';
 
-const MappingsScreen = lazy(() => import('../../../../features/imports/mappings/MappingsScreen'));
+const MappingsScreen = createLazyScreen(
+  'MappingsScreen',
+  () => import('../../../../features/imports/mappings/MappingsScreen'),
+);
 
 export default requirePermission('createTasks', MappingsScreen);

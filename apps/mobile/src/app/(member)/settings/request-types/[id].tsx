@@ -1,6 +1,9 @@
-import { lazy } from 'react';
+import { createLazyScreen } from '../../../../features/shell/lazy-screen';
 import { requirePermission } from '../../../../features/shell/require-permission';
 
-const RequestTypeScreen = lazy(() => import('../../../../features/requests/types/RequestTypeScreen'));
+const RequestTypeScreen = createLazyScreen(
+  'RequestTypeScreen',
+  () => import('../../../../features/requests/types/RequestTypeScreen'),
+);
 
 export default requirePermission('administer', RequestTypeScreen);

@@ -1,6 +1,9 @@
-import { lazy } from 'react';
+import { createLazyScreen } from '../../../../features/shell/lazy-screen';
 import { requirePermission } from '../../../../features/shell/require-permission';
 
-const BuilderScreen = lazy(() => import('../../../../features/forms/builder/BuilderScreen'));
+const BuilderScreen = createLazyScreen(
+  'BuilderScreen',
+  () => import('../../../../features/forms/builder/BuilderScreen'),
+);
 
 export default requirePermission('manageTemplates', BuilderScreen);

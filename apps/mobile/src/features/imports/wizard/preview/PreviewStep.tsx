@@ -4,10 +4,9 @@ import type { ImportBatch, SourceTable } from '@trm/domain/imports/schemas';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Banner } from '../../../../ui/Banner';
 import { Button } from '../../../../ui/Button';
+import { GuardedActionBar } from '../../../../ui/GuardedActionBar';
 import { FormError, useAction } from '../../../../ui/input-form';
-import { ActionBar } from '../../../../ui/Screen';
 import { ErrorState, LoadingState } from '../../../../ui/states';
-import { useDoubleTapGuard } from '../../../../ui/use-double-tap-guard';
 import { useIsOffline } from '../../../sync/client';
 import { NeedsConnectionBanner } from '../../../sync/OnlineActionBar';
 import { StepScreen } from '../StepScreen';
@@ -39,8 +38,6 @@ export function PreviewStep({
 }: PreviewStepProps): ReactNode {
   const { mapping } = choice;
   const isOffline = useIsOffline();
-  // Generate appears where the previous step's Next was.
-  const isGuarded = useDoubleTapGuard();
   const [skipDuplicates, setSkipDuplicates] = useState(true);
   const input = useMemo(() => ({ ...table, mapping, skipDuplicates }), [table, mapping, skipDuplicates]);
   const { previewQuery, startBatch } = useImportRequests(input);
@@ -82,7 +79,8 @@ export function PreviewStep({
       layout="fill"
       onBack={onBack}
       footer={
-        <ActionBar notice={isOffline ? <NeedsConnectionBanner /> : <FormError form={generation} />}>
+        // Generate appears where the previous step's Next was.
+        <GuardedActionBar notice={isOffline ? <NeedsConnectionBanner /> : <FormError form={generation} />}>
           <SaveMappingButton
             mapping={mapping}
             savedMapping={savedMapping}
@@ -91,11 +89,11 @@ export function PreviewStep({
           <Button
             variant="primary"
             label="Generate"
-            loading={generation.isSubmitting || isFetching || isGuarded}
+            loading={generation.isSubmitting || isFetching}
             disabled={isOffline || !hasTasks}
             onPress={generation.submit}
           />
-        </ActionBar>
+        </GuardedActionBar>
       }
     >
       {renderPreview()}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useAtomValue } from 'jotai';
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Column, layoutStyles, Row } from '../../../../ui/layout';
 import { formatCount } from '../../../../ui/locale';
 import { OptionDialog } from '../../../../ui/OptionDialog';
 import { Text } from '../../../../ui/Text';
+import { VirtualList } from '../../../../ui/VirtualList';
 import { assigneeOptionsAtom } from '../../../members/member-names';
 import type { PreviewRow } from './preview-rows';
 import { ErrorTableRow, HeadingRow, PlannedTaskRow, SkippedTableRow } from './PreviewTableRow';
@@ -32,11 +32,10 @@ export function PreviewTable({ rows, onMatchAssignee, children }: PreviewTablePr
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={isErrorsOnly && hasErrors ? errorRows : rows}
         keyExtractor={({ row }) => String(row)}
         renderItem={renderRow}
-        maintainVisibleContentPosition={{ disabled: true }}
         tabIndex={0}
         ListHeaderComponent={
           <>

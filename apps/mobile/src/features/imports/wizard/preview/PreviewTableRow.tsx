@@ -1,10 +1,11 @@
+import CircleExclamationPoint from '@lucide/icons/icons/circle-exclamation-point';
 import type { PlannedTask } from '@trm/domain/imports/schemas';
 import { compact } from 'es-toolkit';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBreakpoint } from '../../../../ui/breakpoints';
 import { Button } from '../../../../ui/Button';
+import { Icon } from '../../../../ui/Icon';
 import { layoutStyles, Row } from '../../../../ui/layout';
 import { formatCount, formatInstant } from '../../../../ui/locale';
 import { useNow } from '../../../../ui/now';
@@ -97,7 +98,7 @@ export function ErrorTableRow({
       </Cell>
       <Cell span={3}>
         <Row>
-          <CircleAlert color={foreground} size={18} />
+          <Icon icon={CircleExclamationPoint} color={foreground} size={18} />
           <Text variant="bodyMedium" tone="danger" style={layoutStyles.fill}>
             {reason}
           </Text>

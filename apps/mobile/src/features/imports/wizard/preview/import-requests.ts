@@ -9,7 +9,7 @@ import {
   type PreviewResponse,
 } from '@trm/domain/imports/schemas';
 import { isEqual, pick } from 'es-toolkit';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { v4 as createRandomId } from 'uuid';
 import { useSyncClient } from '../../../sync/client';
 import { useOnlineWrite } from '../../../sync/server-data';
@@ -25,12 +25,24 @@ interface ImportRequests {
   startBatch: (fileName: string, savedMapping: SavedMapping | undefined) => Promise<ImportBatch>;
 }
 
-/** `input` must be memoised: each new object is a new batch, with its own preview. */
+/** Each change to `input` makes a new batch, with its own preview. */
+function useBatchId(input: PreviewInput): string {
+  const [batch, setBatch] = useState(() => createBatch(input));
+  if (isEqual(batch.input, input)) return batch.id;
+  const newBatch = createBatch(input);
+  setBatch(newBatch);
+  return newBatch.id;
+}
+
+function createBatch(input: PreviewInput): { id: string; input: PreviewInput } {
+  return { id: createRandomId(), input };
+}
+
 export function useImportRequests(input: PreviewInput): ImportRequests {
   const { api } = useSyncClient();
   const writeOnline = useOnlineWrite();
   const saveMapping = useSaveMapping();
-  const body = useMemo(() => ({ ...input, id: createRandomId() }), [input]);
+  const body = { ...input, id: useBatchId(input) };
   const request = { method: 'POST', timeoutMs: UPLOAD_TIMEOUT_MS } as const;
 
   return {
