@@ -66,6 +66,18 @@ test('each task opened beside the list starts at the top, with its own answers',
   await expect(getField(page, 'Question 19')).toHaveValue('7');
 });
 
+test('a filter change scrolls the list back to the top', async ({ shop, ana, openApp }) => {
+  await Promise.all(range(20).map((index) => shop.createTask(ana, { title: `Count shelf ${index}` })));
+  const page = await openApp(ana);
+  const heading = page.getByRole('tabpanel').getByRole('heading');
+  await heading.hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(heading).not.toBeInViewport();
+  await fillField(page, 'Search tasks', 'shelf');
+
+  await expect(heading).toBeInViewport();
+});
+
 test('a screen whose download failed opens on Retry', async ({ shop, openApp }) => {
   const page = await openApp(shop.manager);
   await page.route('**/OverviewScreen-*.js', (route) => route.abort(), { times: 1 });

@@ -75,6 +75,7 @@ export function RequestList(props: RequestListProps): ReactNode {
       {!isEmpty && (
         <VirtualList
           data={items}
+          scrollKey={choices}
           keyExtractor={({ id }) => id}
           getItemType={(item) => ('heading' in item ? 'heading' : 'request')}
           renderItem={renderItem}

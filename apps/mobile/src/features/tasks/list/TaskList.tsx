@@ -90,6 +90,7 @@ export function TaskList(props: TaskListProps): ReactNode {
       ) : (
         <VirtualList
           data={items}
+          scrollKey={props.filterControls.choices}
           keyExtractor={({ id }) => id}
           getItemType={({ type }) => type}
           renderItem={renderItem}
