@@ -14,6 +14,11 @@ import { runTransaction } from './transaction';
 
 const MAX_DEADLOCK_RETRIES = 3;
 
+interface NotificationOptions {
+  /** By default a message to the member who writes is dropped, since they know what they did. */
+  includeActor?: boolean;
+}
+
 /** One transaction on one organisation's data. */
 export interface Write {
   db: Database;
@@ -24,7 +29,7 @@ export interface Write {
   createId: () => string;
   /** Logs a change for each scope that held the record before the write or holds it after. */
   recordChange: (kind: RecordKind, recordId: string, scopes: readonly string[]) => void;
-  queueNotification: (memberId: string, message: NotificationMessage) => void;
+  queueNotification: (memberId: string, message: NotificationMessage, options?: NotificationOptions) => void;
 }
 
 export interface MemberWrite extends Write {
@@ -88,7 +93,8 @@ async function attemptWrite<Outcome>(
       recordChange: (kind, recordId, scopes) => {
         for (const scope of new Set(scopes)) changes.push({ scope, kind, recordId });
       },
-      queueNotification: (memberId, message) => {
+      queueNotification: (memberId, message, { includeActor = false } = {}) => {
+        if (memberId === actorId && !includeActor) return;
         const id = createTimeOrderedId();
         notifications.push({ id, orgId, memberId, createdAt: now, readAt: null, ...message });
         changes.push({ scope: memberId, kind: 'notification', recordId: id });
@@ -127,15 +133,6 @@ export function runMemberWrite<Outcome>(
 ): Promise<WriteResult<Outcome>> {
   return runWrite(services, options, (write, actor) => {
     if (!actor) throw new NotAMemberError();
-
-    return operation({
-      actor,
-      ...write,
-      // Members know what they did themselves, but not that it stopped a schedule.
-      queueNotification: (memberId, message) => {
-        if (memberId !== actor.id || message.data.kind === 'schedule_paused')
-          write.queueNotification(memberId, message);
-      },
-    });
+    return operation({ actor, ...write });
   });
 }

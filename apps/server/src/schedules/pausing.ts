@@ -20,7 +20,8 @@ export async function pauseIfUnrunnable(
     if (pauseReason === null) continue;
     rows.push({ id: schedule.id, paused: true, pauseReason });
     for (const { memberId, message } of listPauseMessages(schedule, pauseReason, roster)) {
-      write.queueNotification(memberId, message);
+      // An admin who changes a member cannot see that it stops a schedule.
+      write.queueNotification(memberId, message, { includeActor: true });
     }
   }
   await updateRows(write.db, 'schedules', write.orgId, rows);
