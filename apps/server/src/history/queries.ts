@@ -10,8 +10,10 @@ const EVENT_COLUMNS = statusEventSchema.keyof().options;
 const RESPONSE_COLUMNS = formResponseSchema.keyof().options;
 const INSTANT_COLUMNS = new Set(['at', 'receivedAt', 'submittedAt']);
 
+export type ChildTableName = 'statusEvents' | 'responses';
+
 interface ChildTable {
-  name: 'statusEvents' | 'responses';
+  name: ChildTableName;
   columns: readonly string[];
   orderColumn: string;
 }

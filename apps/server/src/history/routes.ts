@@ -2,9 +2,9 @@ import { formResponseSchema } from '@trm/domain/forms/schemas';
 import { statusEventSchema } from '@trm/domain/history/events';
 import { createPageSchema, pageQuerySchema } from '@trm/domain/pagination';
 import { idSchema } from '@trm/domain/primitives';
-import { loadPage } from '../db/selection';
 import { registerRecordRoute } from '../http/read-routes';
 import { getReadContext, orgParamsSchema, type App } from '../http/routing';
+import { paginateChildren } from './pagination';
 import { loadEvents, loadResponses } from './queries';
 
 export function registerHistoryRoutes(app: App): void {
@@ -34,12 +34,7 @@ export function registerHistoryRoutes(app: App): void {
         response: { 200: createPageSchema(statusEventSchema) },
       },
     },
-    (request) =>
-      loadPage(
-        getReadContext(request),
-        (context, selection) => loadEvents(context, selection, request.query.parentId),
-        request.query,
-      ),
+    (request) => paginateChildren(getReadContext(request), 'statusEvents', loadEvents, request.query),
   );
 
   app.get(
@@ -55,11 +50,7 @@ export function registerHistoryRoutes(app: App): void {
     },
     (request) => {
       const parentId = request.query.taskId ?? request.query.requestId;
-      return loadPage(
-        getReadContext(request),
-        (context, selection) => loadResponses(context, selection, parentId),
-        request.query,
-      );
+      return paginateChildren(getReadContext(request), 'responses', loadResponses, { ...request.query, parentId });
     },
   );
 }

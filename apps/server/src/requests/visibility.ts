@@ -1,8 +1,11 @@
 import { hasPermission, type Actor } from '@trm/domain/members/permissions';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 
+/** The columns that make a request a member's own. */
+export const PARTY_COLUMNS = ['requests.requesterId', 'requests.approverId'] as const;
+
 export function isOwnRequest(actor: Actor): RawBuilder<SqlBool> {
-  return sql`(requests.requester_id = ${actor.id} or requests.approver_id = ${actor.id})`;
+  return sql`${actor.id} in (${sql.join(PARTY_COLUMNS.map((column) => sql.ref(column)))})`;
 }
 
 /** A request is visible to its requester, its approver and admins. Every member's read of `requests` applies this. */

@@ -5,17 +5,17 @@ import { sql, type RawBuilder, type SqlBool } from 'kysely';
 /** The columns that make a task a member's own. */
 export const OWNER_COLUMNS = ['assigneeId', 'creatorId'] as const;
 
-/** Access to the tasks whose `column` holds one of the ids in the SQL array `ids`. */
-export interface TaskGrant {
+/** Access to the rows whose `column` holds one of the ids in the SQL array `ids`. */
+export interface Grant {
   column: RawBuilder<string>;
   ids: RawBuilder<string[]>;
 }
 
 /** A task is visible to its assignee, its creator, its site's lead and admins. Returns null for an admin. */
-export function listTaskGrants(actor: Actor): TaskGrant[] | null {
+export function listTaskGrants(actor: Actor): Grant[] | null {
   if (hasPermission(actor, 'administer')) return null;
   return [
-    ...OWNER_COLUMNS.map((column): TaskGrant => ({
+    ...OWNER_COLUMNS.map((column): Grant => ({
       column: sql.ref(`tasks.${column}`),
       ids: sql`array[${actor.id}::uuid]`,
     })),
