@@ -18,9 +18,10 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<S
   return values.length === 1 ? sql`${sql.ref(column)} = ${values[0]}` : sql`${sql.ref(column)} = any(${values})`;
 }
 
-/** Case-insensitive substring match in which `%`, `_` and `\` in `text` are literal. */
-export function containsText(column: string, text: string): RawBuilder<SqlBool> {
-  return withCustomPlan(sql`${sql.ref(column)} ilike ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`);
+/** Substring match that ignores case and accents. `%`, `_` and `\` in `searchText` are literal. */
+export function containsText(value: Expression<unknown>, searchText: string): RawBuilder<SqlBool> {
+  const pattern = `%${searchText.replace(/[\\%_]/g, '\\$&')}%`;
+  return withCustomPlan(sql`fold_text(${value}) ilike fold_text(${pattern})`);
 }
 
 /** Formats a `timestamptz` column as ISO 8601 UTC, for use inside JSON, where pg's type parsers do not apply. */

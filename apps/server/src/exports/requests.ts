@@ -4,6 +4,7 @@ import { isAnyOf } from '../db/expressions';
 import type { ReadContext } from '../db/selection';
 import { matchesRequestFilter } from '../requests/filters';
 import { selectVisibleRequests } from '../requests/queries';
+import { applySearch } from '../requests/search';
 import { selectLatestResponse } from '../results/queries';
 import { loadExportLayout, loadExportSelection, loadRecordPages, selectName, type ExportContext } from './queries';
 import { buildExportTable, type ExportTable } from './table';
@@ -23,9 +24,9 @@ function loadExportedRequests(context: ReadContext, ids: readonly string[]): Pro
 }
 
 export async function buildRequestExport(context: ExportContext, filter: RequestFilter): Promise<ExportTable> {
-  const requests = selectVisibleRequests(context)
+  const filteredRequests = selectVisibleRequests(context).where(matchesRequestFilter(filter));
+  const requests = applySearch(filteredRequests, context.actor.orgId, filter.search)
     .select(['id', 'templateId', 'templateVersion'])
-    .where(matchesRequestFilter(filter))
     .orderBy('createdAt')
     .orderBy('id');
   const { ids, pins } = await loadExportSelection(context, requests);

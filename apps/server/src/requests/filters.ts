@@ -1,7 +1,7 @@
 import { getDatePart } from '@trm/domain/requests/date-ranges';
 import type { RequestFilter } from '@trm/domain/requests/schemas';
-import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
-import { containsText, isAnyOf } from '../db/expressions';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { isAnyOf } from '../db/expressions';
 import type { Tables } from '../db/tables';
 
 const EQUALITY_FILTERS = ['requesterId', 'approverId', 'typeId'] as const;
@@ -16,23 +16,9 @@ function compareDate(dateColumn: 'startDate' | 'endDate', operator: '>=' | '<=',
   );
 }
 
-// Separate `exists` clauses, because PostgreSQL can hash each of them once instead of running it for every request.
-function matchesSearch(search: string): Expression<SqlBool> {
-  const hasMatchingName = containsText('name', search);
-  return sql`(
-    strpos(requests.amount::text, ${search}) > 0
-    or exists (select from request_types where org_id = requests.org_id and id = requests.type_id and ${hasMatchingName})
-    or exists (select from members where org_id = requests.org_id and id = requests.requester_id and ${hasMatchingName})
-    or exists (
-      select from responses, jsonb_each_text(responses.values) as answer
-      where org_id = requests.org_id and request_id = requests.id and request_id is not null
-        and ${containsText('answer.value', search)} and jsonb_typeof(responses.values -> answer.key) = 'string'
-    )
-  )`;
-}
-
-export function matchesRequestFilter(filter: RequestFilter): Expression<SqlBool> {
-  const { status, hasAmount, decidedFrom, decidedTo, dateFrom, dateTo, search } = filter;
+/** Every filter but `search`, which `applySearch` applies. */
+export function matchesRequestFilter(filter: Omit<RequestFilter, 'search'>): Expression<SqlBool> {
+  const { status, hasAmount, decidedFrom, decidedTo, dateFrom, dateTo } = filter;
   const conditions: Expression<SqlBool>[] = [];
   for (const column of EQUALITY_FILTERS) {
     const id = filter[column];
@@ -44,6 +30,5 @@ export function matchesRequestFilter(filter: RequestFilter): Expression<SqlBool>
   if (decidedTo) conditions.push(eb('requests.decidedAt', '<=', decidedTo));
   if (dateFrom) conditions.push(compareDate('endDate', '>=', dateFrom));
   if (dateTo) conditions.push(compareDate('startDate', '<=', dateTo));
-  if (search) conditions.push(matchesSearch(search));
   return eb.and(conditions);
 }

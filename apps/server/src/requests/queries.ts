@@ -14,6 +14,7 @@ import { applySelection, type ReadContext, type RecordLoader } from '../db/selec
 import type { Tables } from '../db/tables';
 import { selectAttempts, selectHistory } from '../history/queries';
 import { matchesRequestFilter } from './filters';
+import { applySearch } from './search';
 import { isOwnRequest, isVisibleRequest } from './visibility';
 
 type RequestQuery<Row> = SelectQueryBuilder<Tables, 'requests', Row>;
@@ -64,9 +65,9 @@ export const loadCachedRequests: RecordLoader<ApprovalRequest> = (context, selec
 /** Returns one page of the visible requests that match the query's filter, newest first. */
 export async function listRequests(
   context: ReadContext,
-  { cursor, limit, ...filter }: RequestListQuery,
+  { cursor, limit, search, ...filter }: RequestListQuery,
 ): Promise<Page<ApprovalRequest>> {
-  let query = selectRequestDetails(selectVisibleRequests(context))
+  let query = selectVisibleRequests(context)
     .where(matchesRequestFilter(filter))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
@@ -75,5 +76,6 @@ export async function listRequests(
     const position = decodeCursor(cursor, creationPositionSchema);
     query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...position)));
   }
-  return buildPage(await query.execute(), limit, ({ createdAt, id }) => [createdAt, id]);
+  const rows = await selectRequestDetails(applySearch(query, context.actor.orgId, search)).execute();
+  return buildPage(rows, limit, ({ createdAt, id }) => [createdAt, id]);
 }

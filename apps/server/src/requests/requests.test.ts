@@ -133,6 +133,16 @@ describe('reading requests', () => {
     expect(await listRequestIds(ana, `cursor=${nextCursor}`)).toEqual([older.id]);
   });
 
+  test('a search pages through matches in names and answers, newest first', async ({ shop, ana }) => {
+    const byName = await requireSuccess(postPettyCash(ana));
+    const byAnswer = await requireSuccess(postPettyCash(shop.manager, { values: { purpose: 'Bananas' } }));
+    const byBoth = await requireSuccess(postPettyCash(ana, { values: { purpose: 'Bananas' } }));
+    await requireSuccess(postPettyCash(shop.manager));
+    const { items, nextCursor } = await requireSuccess(shop.manager.get('/requests?search=ana&limit=1'));
+    expect(items).toEqual([byBoth]);
+    expect(await listRequestIds(shop.manager, `search=ana&cursor=${nextCursor}`)).toEqual([byAnswer.id, byName.id]);
+  });
+
   test('each filter selects only its requests', async ({ shop, ana }) => {
     const cash = await requireSuccess(postPettyCash(ana));
     const leave = await requireSuccess(postLeave(shop.manager, '2140-03-05', '2140-03-07'));
@@ -152,6 +162,10 @@ describe('reading requests', () => {
       'search=petty': [cash.id],
       'search=maria': [leave.id],
       'search=%25': [],
+      'search=röll': [cash.id],
+      'search=maría': [leave.id],
+      'search=purpose': [],
+      'search=rolls&status=pending': [],
     };
     for (const [query, expectedIds] of Object.entries(expectedIdsByQuery)) {
       expect(await listRequestIds(shop.manager, query), query).toEqual(expectedIds);

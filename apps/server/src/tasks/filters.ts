@@ -5,6 +5,8 @@ import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { containsText, isAnyOf, withCustomPlan } from '../db/expressions';
 import type { Tables } from '../db/tables';
 
+const SEARCHED_COLUMNS = ['tasks.title', 'tasks.description'] as const;
+
 const eb = expressionBuilder<Tables, 'tasks'>();
 
 /** The instant at which a task counts on the overview. `least` ignores a null `submitted_at`. */
@@ -37,6 +39,6 @@ export function matchesTaskFilter(filter: TaskFilter, now: string): Expression<S
   if (countedFrom) conditions.push(eb(COUNTED_AT, '>=', countedFrom), eb('tasks.dueAt', '>=', countedFrom));
   if (countedTo) conditions.push(eb(COUNTED_AT, '<=', countedTo));
   if (updatedBefore) conditions.push(eb('tasks.updatedAt', '<', updatedBefore));
-  if (search) conditions.push(eb.or([containsText('tasks.title', search), containsText('tasks.description', search)]));
+  if (search) conditions.push(eb.or(SEARCHED_COLUMNS.map((column) => containsText(eb.ref(column), search))));
   return withCustomPlan(eb.and(conditions));
 }

@@ -80,6 +80,17 @@ test('search treats wildcards as text', async ({ shop, ana }) => {
   expect(body.items).toMatchObject([{ title: 'Mark 50% OFF' }]);
 });
 
+test.for([
+  { title: 'Clean the Café', search: 'cafe' },
+  { title: 'Clean the cafe', search: 'CAFÉ' },
+  { title: 'Clean the Cafe\u0301 bar', search: 'café bar' },
+  { title: 'Φρέσκος καφές', search: 'καφεσ' },
+])('search for $search finds $title', async ({ title, search }, { shop, ana }) => {
+  await shop.createTask(ana, { title });
+  await shop.createTask(ana, { title: 'Sweep' });
+  expect((await ana.get(`/tasks?search=${encodeURIComponent(search)}`)).body.items).toMatchObject([{ title }]);
+});
+
 test('an action takes a JSON content type without a body', async ({ ana, task }) => {
   const { body } = await ana.post(`/tasks/${task.id}/start`, undefined, { 'content-type': 'application/json' });
   expect(body.status).toBe('in_progress');

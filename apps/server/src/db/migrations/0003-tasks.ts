@@ -65,9 +65,17 @@ export default `
   create index on tasks (org_id, assignee_id, updated_at) where status in ('accepted', 'cancelled');
   create index on tasks (org_id, creator_id, updated_at) where status in ('accepted', 'cancelled');
 
+  -- What a search compares, apart from case: no accents, and a final sigma as an ordinary one. ASCII needs no folding.
+  create function fold_text(value text) returns text language sql immutable parallel safe
+  return case
+    when octet_length(value) = length(value) then value
+    else normalize(replace(regexp_replace(normalize(value, nfd), '[\\u0300-\\u036f]', '', 'g'), 'ς', 'σ'), nfc)
+  end;
+
   create extension if not exists pg_trgm;
   -- Every search reads the whole pending list, so it is kept short. The unit is kB.
-  create index on tasks using gin (title gin_trgm_ops, description gin_trgm_ops) with (gin_pending_list_limit = 1024);
+  create index on tasks using gin (fold_text(title) gin_trgm_ops, fold_text(description) gin_trgm_ops)
+    with (gin_pending_list_limit = 1024);
 
   -- parent_id is the id of a task or a request, here and in the tables below.
   create table status_events (

@@ -43,9 +43,18 @@ export default `
   create index on requests (org_id, requester_id, created_at, id);
   create index on requests (org_id, approver_id, created_at, id);
   create index on requests (org_id, decided_at);
+  create index on requests using gin (fold_text(amount::text) gin_trgm_ops) with (fastupdate = off);
 
   alter table responses add foreign key (org_id, request_id) references requests;
-  create index on responses (org_id, request_id) where request_id is not null;
+
+  -- Not marked parallel safe: starting workers takes longer than finding a page of matches.
+  create function join_text_answers(answers jsonb) returns text language sql immutable
+  return (select string_agg(value #>> '{}', E'\\n') from jsonb_each(answers) where jsonb_typeof(value) = 'string');
+
+  create index on responses using gin (fold_text(join_text_answers("values")) gin_trgm_ops)
+    with (fastupdate = off) where request_id is not null;
+  -- A partial index gives the planner no statistics, without which it would read every match of a common word.
+  create statistics responses_text_answers on (fold_text(join_text_answers("values"))) from responses;
 
   -- Approved leave. It is apart from requests because more members may read it.
   create table absences (
