@@ -49,7 +49,9 @@ export default `
   create index on tasks (org_id, due_at, id);
   create index on tasks (org_id, assignee_id, due_at, id);
   create index on tasks (org_id, creator_id, due_at, id);
-  create index on tasks (org_id, template_id, due_at, id) where template_id is not null;
+  -- The included columns let the summary of a template's results read the index alone.
+  create index on tasks (org_id, template_id, due_at, id) include (template_version, status, flagged)
+    where template_id is not null;
   create index on tasks (org_id, schedule_id, due_at, id) where schedule_id is not null;
   create index on tasks (org_id, site_id, due_at, id) where site_id is not null;
   create index on tasks (org_id, batch_id) where batch_id is not null;
