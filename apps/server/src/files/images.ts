@@ -1,4 +1,5 @@
 import { ProblemError } from '@trm/domain/errors';
+import { Mutex } from 'es-toolkit';
 import sharp from 'sharp';
 
 const MAX_MEGAPIXELS = 50;
@@ -10,6 +11,11 @@ sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] });
 // Each image is processed once, so the operation cache would only hold memory.
 sharp.cache(false);
+// Each thread keeps the memory of the largest image that it has worked on.
+sharp.concurrency(1);
+
+// A 12-megapixel photo takes about 30 MiB to re-encode, so uploads take turns.
+const encodingMutex = new Mutex();
 
 function throwNotAnImage(): never {
   throw new ProblemError(422, 'not-an-image', 'This file is not a JPEG, PNG or WebP image.');
@@ -23,13 +29,20 @@ export async function normalisePhoto(upload: Buffer): Promise<Buffer> {
   if (width * height > MAX_MEGAPIXELS * 1_000_000) {
     throw new ProblemError(413, 'image-too-large', `A photo can have at most ${MAX_MEGAPIXELS} megapixels.`);
   }
-  return image
-    .autoOrient()
-    .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer()
-    .catch(throwNotAnImage);
+
+  await encodingMutex.acquire();
+  try {
+    return await image
+      .autoOrient()
+      .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      // Optimised Huffman tables need the whole image in memory.
+      .jpeg({ optimiseCoding: false })
+      .toBuffer()
+      .catch(throwNotAnImage);
+  } finally {
+    encodingMutex.release();
+  }
 }
 
 export function createThumbnail(photo: Buffer): Promise<Buffer> {
