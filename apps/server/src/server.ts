@@ -8,6 +8,7 @@ import { startJobRunner } from './jobs/runner';
 import { StartupError, type Stoppable } from './process';
 import type { ExternalServices, Services } from './services';
 import type { Settings } from './settings';
+import { createSessionLoader } from './sign-in/session-loader';
 
 const DRAIN_TIMEOUT_MS = 25_000;
 const DRAIN_POLL_INTERVAL_MS = 100;
@@ -61,7 +62,7 @@ export async function startServer({
 
   const changeBus = new ChangeBus(pool, logger);
   await changeBus.start();
-  const services: Services = { ...externalServices, pool, db, changeBus, logger };
+  const services: Services = { ...externalServices, pool, db, changeBus, loadSession: createSessionLoader(db), logger };
 
   await configureApp(app, { services, routes: ROUTES, webAppDirectory });
   const url = await listenOnPort(app, settings);

@@ -5,6 +5,7 @@ import type { Database } from './db/database';
 import type { FileStore } from './files/file-store';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings';
+import type { SessionLoader } from './sign-in/session-loader';
 
 export interface Clock {
   /** Returns the current instant in ISO 8601 UTC. */
@@ -27,5 +28,6 @@ export interface Services extends ExternalServices {
   pool: pg.Pool;
   db: Database;
   changeBus: ChangeBus;
+  loadSession: SessionLoader;
   logger: Logger;
 }

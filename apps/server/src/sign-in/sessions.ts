@@ -3,7 +3,6 @@ import { addMilliseconds, DAY_MS, MINUTE_MS } from '@trm/domain/durations';
 import { NotAMemberError, ProblemError } from '@trm/domain/errors';
 import type { Actor } from '@trm/domain/members/permissions';
 import type { Session } from '@trm/domain/sign-in/schemas';
-import { sql } from 'kysely';
 import type { Services } from '../services';
 
 const SESSION_LIFETIME_MS = 30 * DAY_MS;
@@ -14,13 +13,6 @@ export interface AuthenticatedSession {
   accountId: string;
   /** The account's active membership of the requested organisation, if any. */
   actor: Actor | null;
-}
-
-interface SessionRow {
-  accountId: string;
-  expiresAt: string;
-  name: string | null;
-  roles: Actor['roles'] | null;
 }
 
 function hashToken(token: string): Buffer {
@@ -54,29 +46,21 @@ export async function deleteSession({ db }: Services, token: string): Promise<vo
 
 /** Never cached, so that sign-out and deactivation apply to the very next request. */
 export async function authenticateToken(
-  { db, clock }: Services,
+  { db, clock, loadSession }: Services,
   token: string,
   orgId: string | null,
 ): Promise<AuthenticatedSession> {
   const now = clock.getNow();
   const tokenHash = hashToken(token);
-  // Plain SQL, because the query builder would cost more than the query on every request.
-  const { rows } = await sql<SessionRow>`
-    select account_id, expires_at, name, roles
-    from sessions left join members on members.id = account_id and org_id = ${orgId} and active
-    where token_hash = ${tokenHash} and expires_at > ${now}
-  `.execute(db);
-  const [session] = rows;
-  if (!session) throw new ProblemError(401, 'unauthenticated', 'Sign in to continue.');
+  const session = await loadSession({ tokenHash, orgId });
+  if (!session || session.expiresAt <= now) throw new ProblemError(401, 'unauthenticated', 'Sign in to continue.');
 
   if (Date.parse(session.expiresAt) - Date.parse(now) < SESSION_LIFETIME_MS - RENEWAL_INTERVAL_MS) {
     const expiresAt = addMilliseconds(now, SESSION_LIFETIME_MS);
     await db.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute();
   }
 
-  const { accountId, name, roles } = session;
-  const isMember = orgId !== null && name !== null && roles !== null;
-  return { accountId, actor: isMember ? { id: accountId, orgId, name, roles } : null };
+  return { accountId: session.accountId, actor: session.actor };
 }
 
 export function requireActor({ actor }: AuthenticatedSession): Actor {
