@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, partition } from 'es-toolkit';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database';
@@ -12,6 +12,9 @@ export type IdentifiedRow<Table extends keyof Tables> = Row<Table> & { id: strin
 
 type Rows = readonly Record<string, unknown>[];
 
+// From this many rows on, it pays to send a value once if every row has it.
+const MIN_ROWS_TO_SHARE_COLUMNS = 10;
+
 const quoteColumn = memoize((key: string) => pg.escapeIdentifier(toSqlName(key)));
 
 function listColumns([row = {}]: Rows, prefix = ''): RawBuilder<unknown> {
@@ -19,15 +22,25 @@ function listColumns([row = {}]: Rows, prefix = ''): RawBuilder<unknown> {
   return sql.raw(columns.join(', '));
 }
 
-function renameKeys(row: Record<string, unknown>): Record<string, unknown> {
-  const renamedRow: Record<string, unknown> = {};
-  for (const key in row) renamedRow[toSqlName(key)] = row[key];
-  return renamedRow;
+function pickColumns(row: Record<string, unknown>, keys: readonly string[]): Record<string, unknown> {
+  const columns: Record<string, unknown> = {};
+  for (const key of keys) columns[toSqlName(key)] = row[key];
+  return columns;
 }
 
-// One JSON parameter, so that the statement's text and parameter count do not grow with the row count.
+// JSON parameters, so that the statement's text and parameter count do not grow with the row count.
 function buildRecordSet(table: keyof Tables, rows: Rows): RawBuilder<unknown> {
-  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows.map(renameKeys))})`;
+  const [firstRow = {}] = rows;
+  const [sharedKeys, ownKeys] = partition(
+    Object.keys(firstRow),
+    (key) => rows.length >= MIN_ROWS_TO_SHARE_COLUMNS && rows.every((row) => row[key] === firstRow[key]),
+  );
+  const emptyRecord = sql`null::${sql.table(table)}`;
+  const baseRecord =
+    sharedKeys.length > 0
+      ? sql`json_populate_record(${emptyRecord}, ${JSON.stringify(pickColumns(firstRow, sharedKeys))})`
+      : emptyRecord;
+  return sql`json_populate_recordset(${baseRecord}, ${JSON.stringify(rows.map((row) => pickColumns(row, ownKeys)))})`;
 }
 
 export function buildInsert(table: keyof Tables, rows: Rows): RawBuilder<unknown> {

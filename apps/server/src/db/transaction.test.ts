@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { range, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
@@ -16,6 +17,16 @@ test('a statement sees the rows buffered before it', async ({ server }) => {
     return findAccount(db, account);
   });
   expect(storedAccount).toEqual(account);
+});
+
+test('many buffered rows keep both their shared and their own values', async ({ server }) => {
+  const accounts = sortBy(range(20).map(buildAccount), ['id']);
+  const ids = accounts.map(({ id }) => id);
+  const storedAccounts = await runTransaction(server.services.pool, ({ db, buffer }) => {
+    buffer.insertRows('accounts', accounts);
+    return db.selectFrom('accounts').selectAll().where('id', 'in', ids).orderBy('id').execute();
+  });
+  expect(storedAccounts).toEqual(accounts);
 });
 
 test('buffered updates of one row apply in order', async ({ server, shop, ana }) => {
