@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { exportRecords, readRows } from '../../test/exports';
 import { test as baseTest } from '../../test/fixtures';
@@ -54,6 +55,20 @@ test('each source row gains its task’s status and answers, or its error', asyn
     { SKU: '789', Status: 'Open', 'Units on shelf': null },
     { SKU: '790', Status: null, 'Import error': expect.any(String) },
   ]);
+});
+
+test('the pending rows of an interrupted import are exported too', async ({ carl, ana }) => {
+  const titles = range(101).map((index) => `Item ${index}`);
+  const { id: batchId } = await requireSuccess(
+    carl.post('/imports', {
+      fileName: 'Stock.csv',
+      headers: ['Item', 'Staff'],
+      rows: numberRows(titles.map((title) => [title, ana.email])),
+      mapping: { columns: { title: 'Item', assignee: 'Staff' } },
+      chunkLimit: 1,
+    }),
+  );
+  expect((await exportResults(carl, { batchId })).map(({ Item }) => Item)).toEqual(titles);
 });
 
 test('a filter keeps only the source rows whose tasks match', async ({ carl, ana, batchId }) => {

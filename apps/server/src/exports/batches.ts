@@ -10,6 +10,7 @@ import { hasPermission } from '@trm/domain/members/permissions';
 import type { TaskFilter } from '@trm/domain/tasks/schemas';
 import { chunk, keyBy } from 'es-toolkit';
 import type { ReadContext } from '../db/selection';
+import { loadBatchRows } from '../imports/rows';
 import { isVisibleBatch } from '../imports/visibility';
 import type { ExportContext } from './queries';
 import { buildExportTable, EXPORT_PAGE_SIZE, type ExportTable } from './table';
@@ -23,7 +24,8 @@ interface BatchSource {
 }
 
 /** Returns undefined unless the actor may see the batch's source rows. */
-export async function findBatchSource({ db, actor }: ReadContext, batchId: string): Promise<BatchSource | undefined> {
+export async function findBatchSource(context: ReadContext, batchId: string): Promise<BatchSource | undefined> {
+  const { db, actor } = context;
   if (!hasPermission(actor, 'reviewTasks')) return undefined;
   const batch = await db
     .selectFrom('importBatches')
@@ -34,13 +36,7 @@ export async function findBatchSource({ db, actor }: ReadContext, batchId: strin
   if (!batch) return undefined;
 
   // Not paged: an import's size is limited, and a column's type depends on all of its cells.
-  const rows = await db
-    .selectFrom('importRows')
-    .select(['row', 'cells', 'taskId', 'errorReason'])
-    .where('orgId', '=', actor.orgId)
-    .where('batchId', '=', batchId)
-    .orderBy('row')
-    .execute();
+  const rows = await loadBatchRows(context, batchId);
   return { name: parsePath(batch.fileName).name, headers: batch.headers, rows };
 }
 

@@ -1,17 +1,19 @@
 import { ConflictError, ValidationError } from '@trm/domain/errors';
 import { assertRowCount } from '@trm/domain/imports/data-rows';
+import { RowError } from '@trm/domain/imports/row-error';
 import type { CreateImportInput, ImportBatch, ImportPlan, SourceRow } from '@trm/domain/imports/schemas';
 import { FINISHED_STATUSES } from '@trm/domain/tasks/status';
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
-import { insertRows } from '../db/bulk';
 import { isAnyOf } from '../db/expressions';
 import type { MemberWrite } from '../db/write';
 import { performTaskActions } from '../tasks/commands';
-import { computeFingerprint, computeRowFingerprint } from './duplicates';
+import { insertChunks, takePendingRows } from './chunks';
+import { computeFingerprint } from './duplicates';
 import { lockMapping } from './mappings';
-import { previewImport } from './preview';
-import { getBatch, getStoredBatch, isPendingRow } from './queries';
+import { planRows, previewImport } from './preview';
+import { getBatch, getStoredBatch } from './queries';
+import { insertOutcomes, loadBatchRows } from './rows';
 
 class ImportIdReusedError extends ConflictError {
   constructor() {
@@ -44,38 +46,24 @@ async function openBatch(write: MemberWrite, id: string, input: CreateImportInpu
     .execute();
   if ((await getStoredBatch(write, id)).fingerprint !== fingerprint) throw new ImportIdReusedError();
 
-  const storedRows = await db
-    .selectFrom('importRows')
-    .select(['row', 'cells'])
-    .where('orgId', '=', orgId)
-    .where('batchId', '=', id)
-    .execute();
+  const storedRows = await loadBatchRows(write, id);
   return new Map(storedRows.map(({ row, cells }) => [row, cells]));
 }
 
-/** Inserts those of `rows` that `plan` does not skip, and returns their count. */
-async function insertPlannedRows(
-  { db, orgId }: MemberWrite,
-  batchId: string,
-  rows: readonly SourceRow[],
-  plan: ImportPlan,
-): Promise<number> {
-  const tasksByRow = new Map(plan.tasks.map((task) => [task.row, task]));
-  const errorsByRow = new Map(plan.errorRows.map((error) => [error.row, error]));
-  const importRows = rows
-    .filter(({ row }) => tasksByRow.has(row) || errorsByRow.has(row))
-    .map((sourceRow) => ({
-      orgId,
-      batchId,
-      row: sourceRow.row,
-      cells: sourceRow.cells,
-      fingerprint: tasksByRow.has(sourceRow.row) ? computeRowFingerprint(sourceRow) : null,
-      plannedTask: tasksByRow.get(sourceRow.row) ?? null,
-      errorCode: errorsByRow.get(sourceRow.row)?.code ?? null,
-      errorReason: errorsByRow.get(sourceRow.row)?.reason ?? null,
-    }));
-  await insertRows(db, 'importRows', importRows);
-  return importRows.length;
+/** Stores those of `rows` that `plan` does not skip, and returns their count. */
+function insertPlannedRows(write: MemberWrite, batchId: string, rows: readonly SourceRow[], plan: ImportPlan): number {
+  const cellsByRow = new Map(rows.map(({ row, cells }) => [row, cells]));
+  const pendingRows = plan.tasks.flatMap((plannedTask) => {
+    const cells = cellsByRow.get(plannedTask.row);
+    return cells ? { row: plannedTask.row, cells, plannedTask } : [];
+  });
+  const errorOutcomes = plan.errorRows.flatMap(({ row, code, reason }) => {
+    const cells = cellsByRow.get(row);
+    return cells ? { row, cells, result: new RowError(code, reason) } : [];
+  });
+  insertChunks(write, batchId, pendingRows);
+  insertOutcomes(write, batchId, errorOutcomes);
+  return pendingRows.length + errorOutcomes.length;
 }
 
 /** Stores the batch and the plan of each row that it does not hold yet. After this, generation needs no file. */
@@ -85,13 +73,13 @@ export async function storeBatch(write: MemberWrite, batchId: string, input: Cre
     throw new ImportIdReusedError();
   }
 
-  const plan = await previewImport(write, input);
+  const plan = await (input.skipDuplicates ? previewImport(write, input) : planRows(write, input));
   if ('question' in plan) {
     const message = `Say whether ${plan.sample} has the day or the month first`;
     throw new ValidationError({ 'mapping.dateOrder': message }, plan.question);
   }
   const newRows = input.rows.filter(({ row }) => !storedCellsByRow.has(row));
-  const rowCount = storedCellsByRow.size + (await insertPlannedRows(write, batchId, newRows, plan));
+  const rowCount = storedCellsByRow.size + insertPlannedRows(write, batchId, newRows, plan);
   if (rowCount === 0) throw new ValidationError({ rows: 'There are no rows to import' }, 'no-rows');
   assertRowCount(rowCount);
   return batchId;
@@ -100,13 +88,9 @@ export async function storeBatch(write: MemberWrite, batchId: string, input: Cre
 /** Cancels the batch's unfinished tasks, and the rows that have not been generated yet. */
 export async function cancelBatch(write: MemberWrite, batchId: string): Promise<ImportBatch> {
   const { id } = await getStoredBatch(write, batchId);
-  await write.db
-    .updateTable('importRows')
-    .set({ errorCode: 'cancelled', errorReason: 'The import was cancelled before this row.' })
-    .where('orgId', '=', write.orgId)
-    .where('batchId', '=', id)
-    .where(isPendingRow)
-    .execute();
+  const result = new RowError('cancelled', 'The import was cancelled before this row.');
+  const outcomes = (await takePendingRows(write, id)).map(({ row, cells }) => ({ row, cells, result }));
+  insertOutcomes(write, id, outcomes);
   const isFinished = isAnyOf('tasks.status', FINISHED_STATUSES);
   await performTaskActions(write, sql`tasks.batch_id = ${id} and not (${isFinished})`, { type: 'cancel' });
   return getBatch(write, id);

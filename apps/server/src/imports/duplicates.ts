@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Duplicates, SourceRow } from '@trm/domain/imports/schemas';
 import { dropRightWhile } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -8,7 +8,7 @@ import type { ReadContext } from '../db/selection';
 const FINGERPRINT_LENGTH = 22;
 
 export function computeFingerprint(value: unknown): string {
-  return createHash('sha256').update(JSON.stringify(value)).digest('base64url').slice(0, FINGERPRINT_LENGTH);
+  return hash('sha256', JSON.stringify(value), 'base64url').slice(0, FINGERPRINT_LENGTH);
 }
 
 /** Ignores padding and trailing blank cells, which differ between a CSV file and a workbook. */

@@ -41,6 +41,7 @@ test('generation makes the tasks and errors that the preview showed', async ({ s
 test('the same id resumes an interrupted import', async ({ server, shop, ana }) => {
   const body = buildImport(Array(300).fill(ana.email));
   expect(await runImport(shop.manager, { ...body, chunkLimit: 1 })).toMatchObject({
+    rowCount: 300,
     createdCount: 100,
     pendingCount: 200,
   });
@@ -65,6 +66,19 @@ test('an id cannot be reused for other rows', async ({ shop, ana }) => {
   const { id } = await runImport(shop.manager, buildImport([ana.email]));
   const { body } = await shop.manager.post('/imports', buildImport(['Maria'], { id }));
   expect(body).toMatchObject({ status: 409, code: 'import-id-reused' });
+});
+
+test('an id cannot be reused for other cells in a pending row', async ({ shop, ana }) => {
+  const assignees = Array(100).fill(ana.email);
+  const { id } = await runImport(shop.manager, buildImport([...assignees, ana.email], { chunkLimit: 1 }));
+  const { body } = await shop.manager.post('/imports', buildImport([...assignees, 'Maria'], { id }));
+  expect(body).toMatchObject({ status: 409, code: 'import-id-reused' });
+});
+
+test('rows added to an interrupted import are generated with its pending ones', async ({ shop, ana }) => {
+  const { id } = await runImport(shop.manager, buildImport(Array(101).fill(ana.email), { chunkLimit: 1 }));
+  const batch = await runImport(shop.manager, buildImport(Array(103).fill(ana.email), { id }));
+  expect(batch).toMatchObject({ rowCount: 103, pendingCount: 0, statusCounts: { open: 103 } });
 });
 
 test('each assignee is notified once, also across a resume', async ({ server, shop, ana }) => {
@@ -169,7 +183,9 @@ test('cancelling leaves accepted tasks and other batches alone', async ({ shop, 
 test('a cancelled import does not resume', async ({ shop, ana }) => {
   const { id } = await runImport(shop.manager, buildImport(Array(101).fill(ana.email), { chunkLimit: 1 }));
   await shop.manager.post(`/imports/${id}/cancel`);
-  expect((await shop.manager.post(`/imports/${id}/resume`)).body.statusCounts).toEqual({ cancelled: 100 });
+  const { body } = await shop.manager.post(`/imports/${id}/resume`);
+  expect(body.statusCounts).toEqual({ cancelled: 100 });
+  expect(body.errorRows).toMatchObject([{ row: 102, code: 'cancelled' }]);
 });
 
 test('another creator can neither see nor change a batch', async ({ shop, ana }) => {

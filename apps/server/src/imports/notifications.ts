@@ -1,29 +1,41 @@
 import type { Task } from '@trm/domain/tasks/schemas';
-import { uniqBy } from 'es-toolkit';
+import { countBy, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Write } from '../db/write';
 
 /**
- * Notifies each assignee whose first tasks of the batch are among `tasks`, whose rows must already be updated.
- * That is one message per assignee, however the batch is chunked or resumed.
+ * Maps those of `assigneeIds` who have no task of the batch yet to their count of rows in its remaining chunks.
+ * Notifying only them makes one message per assignee, however the batch is chunked or resumed.
  */
-export async function notifyNewAssignees(
-  write: Write,
+export async function findNewAssignees(
+  { db, orgId }: Write,
   batchId: string,
-  tasks: readonly Task[],
-  creatorName: string,
-): Promise<void> {
-  const { rows: newAssignees } = await sql<{ assigneeId: string; taskCount: number }>`
-    select planned_task ->> 'assigneeId' as assignee_id, count(*) as task_count from import_rows
-    where org_id = ${write.orgId} and batch_id = ${batchId} and error_code is null
-    group by assignee_id
-    having every(task_id is null or task_id = any(${tasks.map(({ id }) => id)}))
-  `.execute(write.db);
-  const taskCounts = new Map(newAssignees.map(({ assigneeId, taskCount }) => [assigneeId, taskCount]));
+  assigneeIds: readonly string[],
+): Promise<Map<string, number>> {
+  const isInBatch = sql`org_id = ${orgId} and batch_id = ${batchId}`;
+  const { rows } = await sql<{ id: string; pendingCount: number }>`
+    select id, count(pending.id) as pending_count
+    from (select unnest(${assigneeIds}::uuid[]) except select assignee_id from tasks where ${isInBatch}) as assignee (id)
+    left join (select unnest(assignee_ids) from import_chunks where ${isInBatch}) as pending (id) using (id)
+    group by id
+  `.execute(db);
+  return new Map(rows.map(({ id, pendingCount }) => [id, pendingCount]));
+}
 
+interface GeneratedChunk {
+  batchId: string;
+  creatorName: string;
+  tasks: readonly Task[];
+  /** The result of `findNewAssignees` before `tasks` were inserted. */
+  pendingCounts: ReadonlyMap<string, number>;
+}
+
+export function notifyNewAssignees(write: Write, { batchId, creatorName, tasks, pendingCounts }: GeneratedChunk): void {
+  const generatedCounts = countBy(tasks, (task) => task.assigneeId);
   for (const { assigneeId, title } of uniqBy(tasks, (task) => task.assigneeId)) {
-    const taskCount = taskCounts.get(assigneeId);
-    if (taskCount === undefined) continue;
+    const pendingCount = pendingCounts.get(assigneeId);
+    if (pendingCount === undefined) continue;
+    const taskCount = (generatedCounts[assigneeId] ?? 0) + pendingCount;
     const text =
       taskCount === 1
         ? { title: `New task from ${creatorName}`, body: title }

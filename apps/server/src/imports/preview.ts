@@ -1,5 +1,12 @@
 import { planImport } from '@trm/domain/imports/plan';
-import type { PreviewInput, PreviewResponse, SkippedRow } from '@trm/domain/imports/schemas';
+import type {
+  DateOrderQuestion,
+  ImportPlan,
+  ImportSource,
+  PreviewInput,
+  PreviewResponse,
+  SkippedRow,
+} from '@trm/domain/imports/schemas';
 import type { ReadContext } from '../db/selection';
 import { selectTemplates } from '../forms/queries';
 import { selectMembers } from '../members/queries';
@@ -7,9 +14,11 @@ import { getOrganisation } from '../organisations/queries';
 import { selectSites } from '../sites/queries';
 import { findDuplicates } from './duplicates';
 
-/** Plans `input` against the organisation as it is now. Generation stores exactly this result. */
-export async function previewImport(context: ReadContext, input: PreviewInput): Promise<PreviewResponse> {
-  const { db, actor, now } = context;
+/** Plans `source` against the organisation as it is now. */
+export async function planRows(
+  { db, actor, now }: ReadContext,
+  source: ImportSource,
+): Promise<ImportPlan | DateOrderQuestion> {
   const [{ timezone }, members, sites, templates] = await Promise.all([
     getOrganisation(db, actor.orgId),
     selectMembers(db, actor.orgId).execute(),
@@ -17,7 +26,12 @@ export async function previewImport(context: ReadContext, input: PreviewInput): 
     selectSites(db, actor.orgId).clearSelect().selectAll().execute(),
     selectTemplates(db, actor.orgId).execute(),
   ]);
-  const plan = planImport(input, { timezone, members, sites, templates, now });
+  return planImport(source, { timezone, members, sites, templates, now });
+}
+
+/** `planRows`, with the rows that were imported before. They are left out of the plan if `input` asks for that. */
+export async function previewImport(context: ReadContext, input: PreviewInput): Promise<PreviewResponse> {
+  const plan = await planRows(context, input);
   if ('question' in plan) return plan;
 
   const plannedRows = new Set(plan.tasks.map(({ row }) => row));

@@ -10,9 +10,11 @@ import { isVisibleBatch } from './visibility';
 
 const positionSchema = z.tuple([instantSchema, idSchema]);
 
-export const isPendingRow = sql<SqlBool>`import_rows.task_id is null and import_rows.error_code is null`;
-
 const batchRows = sql`import_rows where org_id = import_batches.org_id and batch_id = import_batches.id`;
+const pendingCount = sql<number>`(
+  select coalesce(sum(cardinality(assignee_ids)), 0) from import_chunks
+  where org_id = import_batches.org_id and batch_id = import_batches.id
+)`;
 const errorRows = sql<ErrorRow[]>`(
   select coalesce(json_agg(json_build_object('row', "row", 'code', error_code, 'reason', error_reason) order by "row"), '[]')
   from ${batchRows} and error_code is not null
@@ -29,9 +31,9 @@ function selectBatches({ db, actor }: ReadContext): SelectQueryBuilder<Tables, '
     .selectFrom('importBatches')
     .select(['id', 'orgId', 'creatorId', 'fileName', 'mappingId', 'createdAt'])
     .select([
-      sql<number>`(select count(*) from ${batchRows})`.as('rowCount'),
+      sql<number>`(select count(*) from ${batchRows}) + ${pendingCount}`.as('rowCount'),
       sql<number>`(select count(task_id) from ${batchRows})`.as('createdCount'),
-      sql<number>`(select count(*) from ${batchRows} and ${isPendingRow})`.as('pendingCount'),
+      pendingCount.as('pendingCount'),
       errorRows.as('errorRows'),
       statusCounts.as('statusCounts'),
     ])

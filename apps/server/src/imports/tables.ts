@@ -1,6 +1,10 @@
 import type { Mapping } from '@trm/domain/imports/mapping';
-import type { PlannedTask, RowErrorCode } from '@trm/domain/imports/schemas';
+import type { PlannedTask, RowErrorCode, SourceRow } from '@trm/domain/imports/schemas';
 import type { JsonColumn } from '../db/tables';
+
+export interface PendingRow extends SourceRow {
+  plannedTask: PlannedTask;
+}
 
 declare module '../db/tables' {
   interface Tables {
@@ -16,14 +20,21 @@ declare module '../db/tables' {
       fingerprint: string;
       createdAt: string;
     };
+    importChunks: {
+      orgId: string;
+      batchId: string;
+      firstRow: number;
+      /** One for each of `rows`, so that counting does not have to parse those. */
+      assigneeIds: string[];
+      rows: JsonColumn<PendingRow[]>;
+    };
     importRows: {
       orgId: string;
       batchId: string;
       /** The row number that a spreadsheet program shows. */
       row: number;
       cells: JsonColumn<string[]>;
-      plannedTask: JsonColumn<PlannedTask | null>;
-      /** A hash of a planned row's cells, to recognise it in a later import. */
+      /** A hash of a generated row's cells, to recognise it in a later import. */
       fingerprint: string | null;
       taskId: string | null;
       errorCode: RowErrorCode | null;

@@ -1,12 +1,15 @@
 const MAX_QUOTED_LENGTH = 60;
 // Longer text is no name or date, and removing its accents would be slow.
 const MAX_NORMALISED_LENGTH = 300;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const COMBINING_ACCENT = /[\u0300-\u036F]/g;
 const INVISIBLE_CHARACTER = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 
 /** Removes the differences that people ignore when they compare text: case, accents and spacing. */
 export function normaliseText(text: string): string {
-  if (text.length > MAX_NORMALISED_LENGTH) return text.toLowerCase().replace(/\s+/g, ' ').trim();
+  if (text.length > MAX_NORMALISED_LENGTH || PRINTABLE_ASCII.test(text)) {
+    return text.toLowerCase().replace(/\s+/g, ' ').trim();
+  }
   return text
     .normalize('NFKD')
     .replace(COMBINING_ACCENT, '')

@@ -25,13 +25,25 @@ export default `
   create index on import_batches (org_id, creator_id, created_at, id);
   create index on import_batches (org_id, mapping_id) where mapping_id is not null;
 
-  -- A row with neither task_id nor error_code is pending: its planned_task has not been generated yet.
+  -- The planned rows that are still pending. Generating a chunk deletes it and inserts its rows into import_rows.
+  create table import_chunks (
+    org_id uuid not null,
+    batch_id uuid not null,
+    first_row integer not null,
+    assignee_ids uuid[] not null,
+    "rows" json not null,
+    primary key (org_id, batch_id, first_row),
+    foreign key (org_id, batch_id) references import_batches
+  );
+  -- A chunk is too short-lived to be worth compressing.
+  alter table import_chunks alter "rows" set storage external;
+
+  -- Each row has either a task_id or an error_code.
   create table import_rows (
     org_id uuid not null,
     batch_id uuid not null,
     "row" integer not null,
-    cells jsonb not null,
-    planned_task jsonb,
+    cells json not null,
     fingerprint text collate "C",
     task_id uuid,
     error_code text,
