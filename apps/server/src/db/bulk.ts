@@ -1,9 +1,8 @@
 import { memoize, partition } from 'es-toolkit';
-import { sql, type RawBuilder, type Selectable } from 'kysely';
+import { CompiledQuery, type Selectable } from 'kysely';
 import pg from 'pg';
 import type { Database } from './database';
 import { toSqlName } from './dialect';
-import { isAnyOf } from './expressions';
 import type { Tables } from './tables';
 
 /** The rows of one statement must all have the same keys. JSON columns are given as values, not as text. */
@@ -12,14 +11,26 @@ export type IdentifiedRow<Table extends keyof Tables> = Row<Table> & { id: strin
 
 type Rows = readonly Record<string, unknown>[];
 
+/** Adds `value` to a statement's parameters, and returns its placeholder. */
+type BindParameter = (value: unknown) => string;
+export type BuildSql = (bindParameter: BindParameter) => string;
+
 // From this many rows on, it pays to send a value once if every row has it.
 const MIN_ROWS_TO_SHARE_COLUMNS = 10;
 
-const quoteColumn = memoize((key: string) => pg.escapeIdentifier(toSqlName(key)));
+const quoteName = memoize((name: string) => pg.escapeIdentifier(toSqlName(name)));
 
-function listColumns([row = {}]: Rows, prefix = ''): RawBuilder<unknown> {
-  const columns = Object.keys(row).map((key) => prefix + quoteColumn(key));
-  return sql.raw(columns.join(', '));
+/** Every write runs these statements, so they are built as text instead of through the query builder. */
+export function compileStatement(buildSql: BuildSql): CompiledQuery {
+  const parameters: unknown[] = [];
+  const text = buildSql((value) => `$${parameters.push(value)}`);
+  return CompiledQuery.raw(text, parameters);
+}
+
+function listColumns([row = {}]: Rows, prefix = ''): string {
+  return Object.keys(row)
+    .map((key) => prefix + quoteName(key))
+    .join(', ');
 }
 
 function pickColumns(row: Record<string, unknown>, keys: readonly string[]): Record<string, unknown> {
@@ -29,32 +40,41 @@ function pickColumns(row: Record<string, unknown>, keys: readonly string[]): Rec
 }
 
 // JSON parameters, so that the statement's text and parameter count do not grow with the row count.
-function buildRecordSet(table: keyof Tables, rows: Rows): RawBuilder<unknown> {
+function buildRecordSet(table: keyof Tables, rows: Rows, bindParameter: BindParameter): string {
   const [firstRow = {}] = rows;
   const [sharedKeys, ownKeys] = partition(
     Object.keys(firstRow),
     (key) => rows.length >= MIN_ROWS_TO_SHARE_COLUMNS && rows.every((row) => row[key] === firstRow[key]),
   );
-  const emptyRecord = sql`null::${sql.table(table)}`;
+  const bindJson = (value: unknown): string => bindParameter(JSON.stringify(value));
+  const emptyRecord = `null::${quoteName(table)}`;
   const baseRecord =
     sharedKeys.length > 0
-      ? sql`json_populate_record(${emptyRecord}, ${JSON.stringify(pickColumns(firstRow, sharedKeys))})`
+      ? `json_populate_record(${emptyRecord}, ${bindJson(pickColumns(firstRow, sharedKeys))})`
       : emptyRecord;
-  return sql`json_populate_recordset(${baseRecord}, ${JSON.stringify(rows.map((row) => pickColumns(row, ownKeys)))})`;
+  return `json_populate_recordset(${baseRecord}, ${bindJson(rows.map((row) => pickColumns(row, ownKeys)))})`;
 }
 
-export function buildInsert(table: keyof Tables, rows: Rows): RawBuilder<unknown> {
+export function buildInsert(table: keyof Tables, rows: Rows, bindParameter: BindParameter): string {
   const columns = listColumns(rows);
-  return sql`insert into ${sql.table(table)} (${columns}) select ${columns} from ${buildRecordSet(table, rows)}`;
+  const recordSet = buildRecordSet(table, rows, bindParameter);
+  return `insert into ${quoteName(table)} (${columns}) select ${columns} from ${recordSet}`;
 }
 
 /** Sets the given columns of each row in `rows`, matched by `orgId` and the row's `id`. */
-export function buildUpdate(table: keyof Tables, orgId: string, rows: readonly { id: string }[]): RawBuilder<unknown> {
+export function buildUpdate(
+  table: keyof Tables,
+  orgId: string,
+  rows: readonly { id: string }[],
+  bindParameter: BindParameter,
+): string {
   const ids = rows.map(({ id }) => id);
-  return sql`
-    update ${sql.table(table)} as target set (${listColumns(rows)}) = row(${listColumns(rows, 'source.')})
-    from ${buildRecordSet(table, rows)} as source
-    where target.org_id = ${orgId} and ${isAnyOf('target.id', ids)} and target.id = source.id
+  // See `isAnyOf`.
+  const anyId = ids.length === 1 ? bindParameter(ids[0]) : `any(${bindParameter(ids)})`;
+  return `
+    update ${quoteName(table)} as target set (${listColumns(rows)}) = row(${listColumns(rows, 'source.')})
+    from ${buildRecordSet(table, rows, bindParameter)} as source
+    where target.org_id = ${bindParameter(orgId)} and target.id = ${anyId} and target.id = source.id
   `;
 }
 
@@ -63,7 +83,8 @@ export async function insertRows<Table extends keyof Tables>(
   table: Table,
   rows: readonly Row<Table>[],
 ): Promise<void> {
-  if (rows.length > 0) await buildInsert(table, rows).execute(db);
+  if (rows.length === 0) return;
+  await db.executeQuery(compileStatement((bindParameter) => buildInsert(table, rows, bindParameter)));
 }
 
 export async function updateRows<Table extends keyof Tables>(
@@ -72,5 +93,6 @@ export async function updateRows<Table extends keyof Tables>(
   orgId: string,
   rows: readonly IdentifiedRow<Table>[],
 ): Promise<void> {
-  if (rows.length > 0) await buildUpdate(table, orgId, rows).execute(db);
+  if (rows.length === 0) return;
+  await db.executeQuery(compileStatement((bindParameter) => buildUpdate(table, orgId, rows, bindParameter)));
 }

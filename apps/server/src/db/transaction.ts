@@ -54,10 +54,11 @@ export class Transaction {
   private executeAfterBuffer<Row>(text: string, parameters: readonly unknown[]): Promise<PostgresQueryResult<Row>> {
     // After one of several concurrent steps fails, the others must not reach the connection's next user.
     if (this.state !== 'open') throw new Error('A statement was issued after its transaction ended');
-    const bufferResults = this.buffer.takeStatements().map((statement) => {
-      const compiled = statement.compile(this.db);
-      return executeStatement(this.client, compiled.sql, compiled.parameters).catch(this.throwFirstError);
-    });
+    const bufferResults = this.buffer
+      .takeStatements()
+      .map((statement) =>
+        executeStatement(this.client, statement.sql, statement.parameters).catch(this.throwFirstError),
+      );
     const result = executeStatement<Row>(this.client, text, parameters).catch(this.throwFirstError);
     return Promise.all([...bufferResults, result]).then(() => result);
   }
