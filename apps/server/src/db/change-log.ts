@@ -1,5 +1,5 @@
 import type { RecordKind } from '@trm/domain/sync/records';
-import { sql } from 'kysely';
+import { fixedSql } from './expressions';
 import type { ReceiptKey } from './receipts';
 import type { Transaction } from './transaction';
 
@@ -28,7 +28,7 @@ export async function commitChanges(transaction: Transaction, commit: Commit): P
   const { orgId, now, changes, receiptKey, outcome } = commit;
   // A version without a log row could not be recognised as a cursor.
   const hasChanges = changes.length > 0;
-  const [head] = await transaction.commitWith(sql<{ version: number }>`
+  const [head] = await transaction.commitWith(fixedSql<{ version: number }>`
     with head as (
       update organisation_versions
       set version = version + ${hasChanges ? 1 : 0}, changed_at = coalesce(${hasChanges ? now : null}, changed_at)

@@ -1,4 +1,5 @@
-import { createQueryId, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { memoize } from 'es-toolkit';
+import { CompiledQuery, createQueryId, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 import { CUSTOM_PLAN_COMMENT } from './connection';
 import { SnakeCaseCompiler } from './dialect';
 
@@ -10,6 +11,18 @@ export function withCustomPlan(condition: Expression<SqlBool>): RawBuilder<SqlBo
 /** Compiles a large `fragment` without parameters once, instead of as part of every query. */
 export function precompileFragment<Value>(fragment: RawBuilder<Value>): RawBuilder<Value> {
   return sql.raw(new SnakeCaseCompiler().compileQuery(fragment.toOperationNode(), createQueryId()).sql);
+}
+
+const joinWithPlaceholders = memoize((fragments: TemplateStringsArray) =>
+  fragments.reduce((text, fragment, index) => `${text}$${index}${fragment}`),
+);
+
+/** Like Kysely's `sql`, but every substitution is a parameter, so the text is built once. For what each request runs. */
+export function fixedSql<Row>(
+  fragments: TemplateStringsArray,
+  ...parameters: (string | number | Buffer | null)[]
+): CompiledQuery<Row> {
+  return CompiledQuery.raw(joinWithPlaceholders(fragments), parameters);
 }
 
 /** `column = any(values)`: one parameter for any number of values, and valid for none. */

@@ -1,6 +1,6 @@
 import { ProblemError } from '@trm/domain/errors';
-import { sql } from 'kysely';
 import type { Database } from './database';
+import { fixedSql } from './expressions';
 
 export interface ReceiptKey {
   memberId: string;
@@ -24,11 +24,11 @@ export async function claimReceipt(
   receiptKey: ReceiptKey,
   now: string,
 ): Promise<StoredReceipt | undefined> {
-  const { numAffectedRows } = await sql`
+  const { numAffectedRows } = await transaction.executeQuery(fixedSql`
     insert into receipts (org_id, member_id, key, fingerprint, created_at)
     values (${orgId}, ${receiptKey.memberId}, ${receiptKey.key}, ${receiptKey.fingerprint}, ${now})
     on conflict do nothing
-  `.execute(transaction);
+  `);
   if (numAffectedRows === 1n) return undefined;
 
   const { fingerprint, ...receipt } = await transaction

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
 import { test } from '../../test/fixtures';
-import { withCustomPlan } from './expressions';
+import { fixedSql, withCustomPlan } from './expressions';
 import { runTransaction } from './transaction';
 
 const buildAccount = () => ({ id: randomUUID(), email: randomUUID(), createdAt: '2027-01-01T00:00:00.000Z' });
@@ -32,7 +32,7 @@ test('many buffered rows keep both their shared and their own values', async ({ 
 test('buffered updates of one row apply in order', async ({ server, shop, ana }) => {
   await runTransaction(server.services.pool, (transaction) => {
     for (const name of ['First', 'Second']) transaction.buffer.updateRows('members', shop.id, [{ id: ana.id, name }]);
-    return transaction.commitWith(sql`select`);
+    return transaction.commitWith(fixedSql`select`);
   });
   expect((await ana.get(`/members/${ana.id}`)).body.name).toBe('Second');
 });
@@ -42,7 +42,7 @@ test('a refused buffered row fails the commit with its own error and stores noth
   const commit = runTransaction(server.services.pool, (transaction) => {
     transaction.buffer.insertRows('accounts', [account]);
     transaction.buffer.insertRows('accounts', [account]);
-    return transaction.commitWith(sql`select`);
+    return transaction.commitWith(fixedSql`select`);
   });
   await expect(commit).rejects.toMatchObject({ code: '23505' });
   expect(await findAccount(server.services.db, account)).toBeUndefined();
@@ -58,7 +58,7 @@ test('a commit returns only after its write-ahead log is flushed', async ({ serv
   for (let commitCount = 0; commitCount < 20; commitCount++) {
     const [{ position }] = await runTransaction(pool, (transaction) => {
       transaction.buffer.insertRows('accounts', [buildAccount()]);
-      return transaction.commitWith(sql`select pg_current_wal_insert_lsn() as position`);
+      return transaction.commitWith(fixedSql`select pg_current_wal_insert_lsn() as position`);
     });
     const { rows } = await sql`select pg_current_wal_flush_lsn() > ${position} as is_flushed`.execute(db);
     expect(rows).toEqual([{ isFlushed: true }]);

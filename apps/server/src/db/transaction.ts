@@ -1,4 +1,4 @@
-import { Kysely, type PostgresQueryResult, type RawBuilder } from 'kysely';
+import { Kysely, type CompiledQuery, type PostgresQueryResult } from 'kysely';
 import type pg from 'pg';
 import { executeScript, executeStatement, toKyselyClient } from './connection';
 import type { Database } from './database';
@@ -27,8 +27,7 @@ export class Transaction {
   }
 
   /** Sends `statement` together with the commit, so that its locks are not held for a round trip. Returns its rows. */
-  async commitWith<Row>(statement: RawBuilder<Row>): Promise<Row[]> {
-    const { sql, parameters } = statement.compile(this.db);
+  async commitWith<Row>({ sql, parameters }: CompiledQuery<Row>): Promise<Row[]> {
     const result = this.executeAfterBuffer<Row>(sql, parameters);
     const commit = executeScript(this.client, COMMIT_SCRIPT).catch(this.throwFirstError);
     this.state = 'ending';

@@ -2,11 +2,11 @@ import { NotAMemberError } from '@trm/domain/errors';
 import type { Actor } from '@trm/domain/members/permissions';
 import type { Notification, NotificationMessage } from '@trm/domain/notifications/schemas';
 import type { RecordKind } from '@trm/domain/sync/records';
-import { sql } from 'kysely';
 import { v7 as createTimeOrderedId } from 'uuid';
 import type { Services } from '../services';
 import { commitChanges, type ChangeEntry } from './change-log';
 import { isPostgresError, type Database } from './database';
+import { fixedSql } from './expressions';
 import { acquireLock } from './locks';
 import { claimReceipt, type ReceiptKey } from './receipts';
 import type { RowBuffer } from './row-buffer';
@@ -54,9 +54,9 @@ export interface WriteResult<Outcome> {
 type Operation<Outcome> = (write: Write, actor: Actor | undefined) => Promise<Outcome>;
 
 async function lockActor(db: Database, orgId: string, actorId: string): Promise<Actor | undefined> {
-  const { rows } = await sql<Actor>`
+  const { rows } = await db.executeQuery(fixedSql<Actor>`
     select id, org_id, name, roles from members where org_id = ${orgId} and id = ${actorId} and active for share
-  `.execute(db);
+  `);
   return rows[0];
 }
 
@@ -79,7 +79,7 @@ async function attemptWrite<Outcome>(
     ]);
     if (receipt) {
       // Committing waits for the original write's flush, which may still be in progress.
-      await transaction.commitWith(sql`select`);
+      await transaction.commitWith(fixedSql`select`);
       // The fingerprint matched, so the stored outcome came from this same operation.
       return receipt as WriteResult<Outcome>;
     }

@@ -1,7 +1,7 @@
 import type { Actor } from '@trm/domain/members/permissions';
-import { sql } from 'kysely';
 import { createBatchLoader } from '../db/batch-loader';
 import type { Database } from '../db/database';
+import { fixedSql } from '../db/expressions';
 
 interface SessionKey {
   tokenHash: Buffer;
@@ -20,7 +20,7 @@ export type SessionLoader = (key: SessionKey) => Promise<StoredSession | undefin
 async function loadSessions(db: Database, keys: readonly SessionKey[]): Promise<(StoredSession | undefined)[]> {
   const records = keys.map(({ tokenHash, orgId }, index) => ({ index, hash: tokenHash.toString('hex'), org: orgId }));
   // The `limit` keeps each key to its own index look-ups, where PostgreSQL might otherwise scan both tables.
-  const { rows } = await sql<StoredSession & { index: number }>`
+  const { rows } = await db.executeQuery(fixedSql<StoredSession & { index: number }>`
     select key.index, session.*
     from json_to_recordset(${JSON.stringify(records)}) as key (index integer, hash text, org uuid), lateral (
       select account_id, expires_at, (
@@ -29,7 +29,7 @@ async function loadSessions(db: Database, keys: readonly SessionKey[]): Promise<
       ) as actor
       from sessions where token_hash = decode(key.hash, 'hex') limit 1
     ) as session
-  `.execute(db);
+  `);
   const sessionsByIndex = new Map(rows.map((row) => [row.index, row]));
   return keys.map((_, index) => sessionsByIndex.get(index));
 }
