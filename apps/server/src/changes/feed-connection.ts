@@ -5,6 +5,7 @@ import type { WebSocket } from '@fastify/websocket';
 import { isEqual } from 'es-toolkit';
 import { toProblem } from '../http/problems';
 import type { Services } from '../services';
+import { authenticateToken, requireActor } from '../sign-in/sessions';
 import { listScopes } from './cursor';
 import type { FeedReader } from './feed-reader';
 
@@ -90,10 +91,14 @@ export class FeedConnection {
     }
   }
 
+  private async authenticateMember({ token }: SubscribeFrame): Promise<Actor> {
+    return requireActor(await authenticateToken(this.services, token, this.orgId));
+  }
+
   private async pushChanges(subscription: SubscribeFrame): Promise<void> {
     const { reader, orgId } = this;
     const isFirstPush = !this.actor;
-    const knownActor = this.actor ?? (await reader.authenticateMember(subscription.token, orgId));
+    const knownActor = this.actor ?? (await this.authenticateMember(subscription));
     if (!this.isOpen()) return;
     this.unsubscribe ??= this.services.changeBus.subscribe(
       orgId,
@@ -101,11 +106,9 @@ export class FeedConnection {
       () => void this.requestPush(),
     );
 
-    // Authenticated on every push. Deactivation is itself a change, so it closes the socket at once.
-    const [{ page, nextCursor }, actor] = await Promise.all([
-      reader.readUpdate(knownActor, subscription.cursor ?? undefined),
-      isFirstPush ? knownActor : reader.authenticateMember(subscription.token, orgId),
-    ]);
+    const { page, nextCursor } = await reader.readUpdate(knownActor, subscription.cursor ?? undefined);
+    // Authenticated after every read. Deactivation is itself a change, so it closes the socket at once.
+    const actor = await this.authenticateMember(subscription);
     this.actor = actor;
     if (!isEqual(actor.roles, knownActor.roles)) {
       // The page was read with the former roles.

@@ -3,7 +3,6 @@ import type { ChangePage } from '@trm/domain/sync/changes';
 import { Semaphore } from 'es-toolkit';
 import { encodeCursor } from '../db/pagination';
 import type { Services } from '../services';
-import { authenticateToken, requireActor } from '../sign-in/sessions';
 import { getHeadPosition } from './cursor';
 import { readChanges } from './queries';
 
@@ -16,16 +15,12 @@ export interface FeedUpdate {
   nextCursor: string;
 }
 
-/** Makes the database reads of all of a server's sockets. */
+/** Reads the changes for all of a server's sockets. */
 export class FeedReader {
   private readonly semaphore = new Semaphore(READ_CONCURRENCY);
   private readonly queuedUpdates = new Map<string, Promise<FeedUpdate>>();
 
   constructor(private readonly services: Services) {}
-
-  authenticateMember(token: string, orgId: string): Promise<Actor> {
-    return this.runInTurn(async () => requireActor(await authenticateToken(this.services, token, orgId)));
-  }
 
   /** A member's sockets share a read, but only until it starts: after that it could miss the change that woke one. */
   readUpdate(actor: Actor, cursor: string | undefined): Promise<FeedUpdate> {
