@@ -128,7 +128,7 @@ export const taskFilterSchema = z
     countedFrom: instantSchema.describe('Inclusive. A task counts at the earlier of `submittedAt` and `dueAt`.'),
     countedTo: instantSchema.describe('Inclusive'),
     updatedBefore: instantSchema,
-    search: createTextSchema(MAX_TITLE_LENGTH).describe('Text in the title or description, in any case'),
+    search: createTextSchema(MAX_TITLE_LENGTH).describe('Text in the title or description, ignoring case and accents'),
   })
   .partial();
 export type TaskFilter = z.infer<typeof taskFilterSchema>;
