@@ -4,7 +4,7 @@ import { createTaskMatcher } from '@trm/domain/tasks/matching';
 import { taskSummarySchema, type Task, type TaskFilter, type TaskSummary } from '@trm/domain/tasks/schemas';
 import { FINISHED_STATUSES } from '@trm/domain/tasks/status';
 import { startOfDay } from 'date-fns/startOfDay';
-import { intersection, uniqBy } from 'es-toolkit';
+import { intersection, isEqual, uniqBy } from 'es-toolkit';
 import { atom, useAtomValue, type Atom } from 'jotai';
 import { useDeferredValue, useMemo } from 'react';
 import { useNow } from '../../../ui/now';
@@ -40,22 +40,22 @@ export function useFilteredTasks(party: TaskParty, filter: TaskFilter): Filtered
   // Deferred, so that the open task shows a change before thousands of rows are sorted again.
   const cachedTasks = useDeferredValue(useAtomValue(ownTasksAtoms[party]));
 
-  // Deferred, so that the cached matches show before a request is sent.
-  const serverFilter = useDeferredValue(filter);
-  const finishedStatuses = intersection(FINISHED_STATUSES, serverFilter.status ?? FINISHED_STATUSES);
+  const finishedStatuses = intersection(FINISHED_STATUSES, filter.status ?? FINISHED_STATUSES);
   // Rounded up to a day, so that the query stays the same and overlaps the cache rather than leaving a gap.
   const updatedBefore = addMilliseconds(startOfDay(now).toISOString(), 2 * DAY_MS - CACHE_RETENTION_MS);
+  const needsOlderTasks = finishedStatuses.length > 0 && !isOffline;
+  // A new filter shows its cached matches before its request is sent.
+  const isRequestDeferred = !isEqual(useDeferredValue(filter), filter) && needsOlderTasks;
   const olderTasks = useServerList({
     path: '/tasks',
-    query: { ...serverFilter, [party]: actor.id, status: finishedStatuses, updatedBefore, order: 'desc' },
+    query: { ...filter, [party]: actor.id, status: finishedStatuses, updatedBefore, order: 'desc' },
     schema: taskSummarySchema,
-    enabled: finishedStatuses.length > 0 && !isOffline,
+    enabled: needsOlderTasks && !isRequestDeferred,
   });
 
   const tasks = useMemo(() => {
     const matches: TaskSummary[] = cachedTasks.filter(createTaskMatcher(filter, now));
-    const hasOlderMatches = serverFilter === filter && olderTasks.items.length > 0;
-    return hasOlderMatches ? uniqBy([...matches, ...olderTasks.items], ({ id }) => id) : matches;
-  }, [cachedTasks, olderTasks.items, filter, serverFilter, now]);
-  return { tasks, olderTasks };
+    return olderTasks.items.length === 0 ? matches : uniqBy([...matches, ...olderTasks.items], ({ id }) => id);
+  }, [cachedTasks, olderTasks.items, filter, now]);
+  return { tasks, olderTasks: { ...olderTasks, isLoading: olderTasks.isLoading || isRequestDeferred } };
 }
