@@ -1,4 +1,5 @@
 import { createImage } from '@trm/server/test/photos';
+import sharp from 'sharp';
 import {
   addPhoto,
   chooseFiles,
@@ -156,4 +157,20 @@ test('a photo that the camera stored sideways is shrunk upright', async ({ shop,
   const thumbnail = getButton(page, 'View Shelf, photo 1').locator('img');
   await expect(thumbnail).toHaveJSProperty('naturalWidth', 800);
   await expect(thumbnail).toHaveJSProperty('naturalHeight', 1600);
+});
+
+test('a transparent image is stored on white', async ({ shop, ana, openApp }) => {
+  const { id: templateId } = await shop.createTemplate(createFields('photo', ['Shelf']));
+  const page = await openApp(ana, `/tasks/${(await shop.createTask(ana, { templateId })).id}`);
+  const image = sharp({ create: { width: 200, height: 200, channels: 4, background: 'transparent' } });
+  await addPhoto(page, 'Shelf', await image.png().toBuffer());
+
+  const thumbnail = getButton(page, 'View Shelf, photo 1').locator('img');
+  await expect(thumbnail).toHaveJSProperty('naturalWidth', 200);
+  const pixel = await thumbnail.evaluate((element) => {
+    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    context.drawImage(element, 0, 0);
+    return [...context.getImageData(0, 0, 1, 1).data];
+  });
+  expect(pixel).toEqual([255, 255, 255, 255]);
 });

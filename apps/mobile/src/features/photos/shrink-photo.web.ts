@@ -12,6 +12,9 @@ export async function shrinkPhoto({ uri }: ImagePickerAsset): Promise<string> {
 
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('canvas has no 2d context');
+  // JPEG has no transparency, and would turn it black.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
   context.imageSmoothingQuality = 'medium';
   context.drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
