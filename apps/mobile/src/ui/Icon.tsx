@@ -4,9 +4,10 @@ import { getSvgElement, type SvgTagName } from './svg-elements';
 
 export type IconData = LucideIconData;
 
-/** Each shape inherits these from the root. */
+/** Each shape inherits its fill and stroke from the root. */
 const ROOT_PROPS = {
   'aria-hidden': true,
+  style: { flexShrink: 0 },
   viewBox: '0 0 24 24',
   fill: 'none',
   strokeLinecap: 'round',

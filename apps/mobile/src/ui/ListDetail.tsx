@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useBreakpoint } from './breakpoints';
 import { Button } from './Button';
 import { layoutStyles, Row } from './layout';
+import { renderingStyles } from './rendering-styles';
 import { IsPanelSelectedContext } from './TabPanel';
 import { useAppTheme } from './theme';
 
@@ -40,9 +41,10 @@ export function ListDetail({ getDetailHref, renderList, renderDetail, placeholde
   return (
     <View style={styles.container}>
       <View
+        aria-hidden={coversList}
         style={[
           isSplit ? styles.listPane : layoutStyles.fill,
-          coversList && styles.hidden,
+          coversList && [StyleSheet.absoluteFill, renderingStyles.invisible],
           { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         ]}
       >
@@ -64,6 +66,5 @@ export function ListDetail({ getDetailHref, renderList, renderDetail, placeholde
 
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row' },
-  hidden: { display: 'none' },
   listPane: { width: '40%', minWidth: 320, maxWidth: 480, borderRightWidth: 1 },
 });

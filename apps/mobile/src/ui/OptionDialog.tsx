@@ -64,6 +64,7 @@ export function OptionDialog<Value>(props: OptionDialogProps<Value>): ReactNode 
           </View>
           <VirtualList
             data={matches}
+            scrollKey={searchText}
             renderItem={({ item }) => <>{renderOption(item)}</>}
             ListEmptyComponent={
               <Text tone="faint" style={layoutStyles.padded}>

@@ -139,6 +139,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.xs,
     minHeight: TOUCH_TARGET,
+    maxWidth: '100%',
     paddingRight: SPACE.sm,
   },
 });

@@ -32,7 +32,13 @@ export function ResultsView({ title, scope }: { title: string; scope: ResultScop
   const renderContent = (): ReactNode => {
     if (summary.data && rows.items.length > 0) {
       return (
-        <ResultTable columns={summary.data.columns} rows={rows} canAccept={canAccept} onAccept={openAcceptDialog} />
+        <ResultTable
+          scrollKey={choices}
+          columns={summary.data.columns}
+          rows={rows}
+          canAccept={canAccept}
+          onAccept={openAcceptDialog}
+        />
       );
     }
     const error = rows.error ?? summary.error;

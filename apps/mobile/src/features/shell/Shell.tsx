@@ -11,12 +11,14 @@ import { QueueBreadcrumbs } from '../monitoring/QueueBreadcrumbs';
 import { NotificationEffects } from '../notifications/NotificationEffects';
 import { PermissionPrompt } from '../notifications/PermissionPrompt';
 import { SyncStatusBar } from '../sync/SyncStatusBar';
+import { COVERED_SCREEN_OPTIONS } from './covered-screens';
 import { NavigationBar } from './NavigationBar';
 
 export function Shell(): ReactNode {
   const { colors } = useAppTheme();
   const hasRail = useBreakpoint('rail');
   const isKeyboardOpen = useIsKeyboardOpen();
+  const { presentation, screenLayout } = COVERED_SCREEN_OPTIONS;
   usePrefetchPickers();
   return (
     <View style={hasRail ? styles.withRail : styles.withBottomBar}>
@@ -24,7 +26,10 @@ export function Shell(): ReactNode {
       <SafeAreaView role="main" edges={['top', 'right', hasRail ? 'bottom' : 'left']} style={layoutStyles.fill}>
         <SyncStatusBar />
         {!isKeyboardOpen && <PermissionPrompt />}
-        <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }} />
+        <Stack
+          screenLayout={screenLayout}
+          screenOptions={{ presentation, headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+        />
       </SafeAreaView>
       <NotificationEffects />
       <QueueBreadcrumbs />

@@ -40,22 +40,27 @@ function useRunSyncClient(): void {
   }, [store, client]);
 }
 
-/** Refetches server data when the cache advances, and forgets it when the member leaves. */
+/** Refetches server data when the cache advances or the connection returns, and forgets it when the member leaves. */
 function useRefreshServerData(): void {
   const store = useStore();
+  const client = useSyncClient();
   const queryClient = useQueryClient();
   useEffect(() => {
     const refetchQueries = throttle(
       () => void queryClient.invalidateQueries(SERVER_DATA_FILTER),
       MIN_REFETCH_INTERVAL_MS,
     );
-    const unsubscribe = store.sub(versionAtom, refetchQueries);
+    const unsubscribeFromVersion = store.sub(versionAtom, refetchQueries);
+    const unsubscribeFromConnection = store.sub(connectionAtom, () => {
+      if (client.getState().connection === 'online') refetchQueries();
+    });
     return () => {
-      unsubscribe();
+      unsubscribeFromVersion();
+      unsubscribeFromConnection();
       refetchQueries.cancel();
       queryClient.removeQueries(SERVER_DATA_FILTER);
     };
-  }, [store, queryClient]);
+  }, [store, client, queryClient]);
 }
 
 function SessionSyncGate({ children }: PropsWithChildren): ReactNode {

@@ -22,13 +22,15 @@ function HeaderCell({ label, style }: { label: string; style?: StyleProp<ViewSty
 interface ResultTableProps {
   columns: readonly AnswerColumn[];
   rows: ServerList<ResultRow>;
+  /** The rows scroll back to the top when this changes. */
+  scrollKey: unknown;
   canAccept: (row: ResultRow) => boolean;
   /** Must be a stable function. */
   onAccept: (rows: ResultRow[]) => void;
 }
 
 /** A row per task and a column per question. Only those in or near the viewport are rendered. */
-export function ResultTable({ columns, rows, canAccept, onAccept }: ResultTableProps): ReactNode {
+export function ResultTable({ columns, rows, scrollKey, canAccept, onAccept }: ResultTableProps): ReactNode {
   const [layout, scrollViewProps] = useTableLayout(columns);
   return (
     <Animated.ScrollView {...scrollViewProps} horizontal bounces={false} keyboardShouldPersistTaps="handled">
@@ -44,6 +46,7 @@ export function ResultTable({ columns, rows, canAccept, onAccept }: ResultTableP
         />
         <VirtualList
           data={rows.items}
+          scrollKey={scrollKey}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <ResultTableRow row={item} layout={layout} onAccept={canAccept(item) ? onAccept : undefined} />

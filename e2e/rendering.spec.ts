@@ -8,6 +8,7 @@ import {
   openDestination,
   openTab,
   pressButton,
+  selectOption,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -76,6 +77,36 @@ test('a filter change scrolls the list back to the top', async ({ shop, ana, ope
   await fillField(page, 'Search tasks', 'shelf');
 
   await expect(heading).toBeInViewport();
+});
+
+test('Back returns to a list where it was left, with only its nearby rows mounted', async ({ shop, ana, openApp }) => {
+  await Promise.all(range(40).map((index) => shop.createTask(ana, { title: `Count shelf ${index}` })));
+  const page = await openApp(ana, '/', { viewport: { width: 390, height: 844 } });
+  const heading = page.getByRole('tabpanel').getByRole('heading');
+  await heading.hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(heading).not.toBeInViewport();
+  await expect(async () => {
+    await page.mouse.click(200, 500);
+    await expect(getTaskDetail(page)).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  const title = await getTaskDetail(page).getByText('Count shelf').innerText();
+  await pressButton(page, 'Back');
+
+  await expect(getText(page.getByRole('tabpanel'), title)).toBeInViewport();
+  expect(await getRow(page, 'Count shelf').count()).toBeLessThan(30);
+});
+
+test('a screen that failed offline loads when the connection returns', async ({ shop, openApp }) => {
+  const page = await openApp(shop.manager, '/overview');
+  await expect(getText(page, 'No tasks in this period')).toBeVisible();
+  await page.context().setOffline(true);
+  await selectOption(page, 'Period', 'Last 7 days');
+  await expect(getText(page, 'Offline – showing saved data')).toBeVisible();
+  await expect(getText(page, 'Can’t show this')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect(getText(page, 'No tasks in this period')).toBeVisible();
 });
 
 test('a screen whose download failed opens on Retry', async ({ shop, openApp }) => {
