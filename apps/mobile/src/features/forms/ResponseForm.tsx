@@ -12,6 +12,9 @@ import { AnswerInput } from './AnswerInput';
 import { createEntries, getAnswer, toDraft, toSubmission, type FormEntry, type Submission } from './form-entries';
 import { useRenderedFieldCount } from './use-rendered-field-count';
 
+/** A label, one line of input and the gap to the next field. */
+const MIN_FIELD_HEIGHT = 98;
+
 export interface ResponseFormHandle {
   /** Returns the answers if all are valid. Otherwise marks each invalid field, scrolls to the first and returns null. */
   validateAnswers: () => Promise<Submission | null>;
@@ -66,7 +69,7 @@ export function ResponseForm({ ref, fields, draftId, initialDraft, onDraftChange
   // One form field for all entries: mounting or changing a field takes time in proportion to the number of fields.
   const { state, handleChange } = useField({ form, name: 'entries', validators: { onDynamic: validateEntries } });
   const errors = state.meta.errors[0];
-  const renderedCount = useRenderedFieldCount(state.value.length);
+  const renderedCount = useRenderedFieldCount(state.value.length, MIN_FIELD_HEIGHT);
   const renderedEntries = blockedCount > 0 ? state.value : state.value.slice(0, renderedCount);
 
   useImperativeHandle(ref, () => ({

@@ -8,6 +8,9 @@ import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { describeExpectation, formatAnswer } from './answer-text';
 import { useRenderedFieldCount } from './use-rendered-field-count';
 
+/** A label, one line of text and the gap to the next answer. */
+const MIN_ANSWER_HEIGHT = 62;
+
 type ShownResponse = Pick<FormResponse, 'values' | 'notes' | 'flaggedFieldIds'>;
 
 function AnswerView({ field, response }: { field: FormField; response: ShownResponse }): ReactNode {
@@ -49,7 +52,7 @@ export function ResponseView({
   fields: readonly FormField[];
   response: ShownResponse;
 }): ReactNode {
-  const renderedCount = useRenderedFieldCount(fields.length);
+  const renderedCount = useRenderedFieldCount(fields.length, MIN_ANSWER_HEIGHT);
   return (
     <Column>
       {fields.slice(0, renderedCount).map((field) => (
